@@ -1,0 +1,26 @@
+import {DOT_RADII, packDots} from './DotField';
+import {stencilChoices} from './NumberStencil';
+import {controlColors, redGreenColors} from './PlatePalette';
+import {streamFor} from './SeedStreams';
+
+// A circle from its leftmost point. Two half arcs, since one arc that ends where it starts draws nothing.
+const CIRCLES = DOT_RADII.map((r) => `a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`);
+
+const toTenths = (coordinate) => Math.round(coordinate * 10) / 10;
+
+/** A plan's plate as one SVG path a colour, since every drawn shape costs a native view. */
+export function drawPlate(plan) {
+  const dots = packDots(streamFor(plan.seed, 'dots'));
+  const stencils = stencilChoices(plan, dots);
+  const figure = stencils[plan.choices.indexOf(plan.answer)];
+  const ghosts = stencils.filter((stencil) => stencil !== figure);
+  const random = streamFor(plan.seed, 'colors');
+  const colors = plan.control ? controlColors(random, figure) : redGreenColors(random, figure, ghosts);
+
+  const paths = {};
+  dots.forEach((dot, index) => {
+    const circle = 'M' + toTenths(dot.x - dot.radius) + ' ' + toTenths(dot.y) + CIRCLES[dot.size];
+    paths[colors[index]] = (paths[colors[index]] ?? '') + circle;
+  });
+  return Object.keys(paths).map((color) => ({color, path: paths[color]}));
+}

@@ -1,0 +1,67 @@
+import {hexFromCones} from './ConeColor';
+import {drawFrom, drawSign, drawWithin} from './SeedStreams';
+
+export const PLATE_GROUND = '#f4f4f4';
+
+// Steps and noise are natural logarithms of cone excitation, so 0.04 is about 4%.
+const MEAN_LUMINANCE = 0.4;
+// From the greener side to the redder, L rises and M falls by this much. A dichromat is left with one of the two.
+const CONE_STEP = 0.04;
+// S as a share of neutral: from olive and tan to grey-green and rose.
+const BASE_BLUES = [0.55, 0.7, 0.85, 1];
+
+// Noise is rounded to levels, which keeps a plate to 130 colours. Each noise range is a whole number of levels wide,
+// so rounding keeps the mean of a step smaller than a level.
+const LIGHT = {noise: 0.4, level: 0.08, lastLevel: 6};
+const BLUE = {noise: 0.18, level: 0.12, lastLevel: 2};
+
+// Dark orange on pale grey, as L, M and S: their lightness alone shows the number to any eye.
+const CONTROL_FIGURE = [0.222, 0.158, 0.028];
+const CONTROL_GROUND = [0.55, 0.55, 0.52];
+const CONTROL_NOISE = 0.2;
+
+const LIGHT_LEVELS = 2 * LIGHT.lastLevel + 1;
+const BLUE_LEVELS = 2 * BLUE.lastLevel + 1;
+
+/** Gives each dot a colour from the cones of its side (0 ground, 1 figure), working out each colour once. */
+function mixer(sides) {
+  const colors = new Array(sides.length * LIGHT_LEVELS * BLUE_LEVELS);
+  return (side, light, blue) => {
+    const lightLevel = Math.round(light / LIGHT.level);
+    const blueLevel = Math.round(blue / BLUE.level);
+    const key = (side * LIGHT_LEVELS + lightLevel + LIGHT.lastLevel) * BLUE_LEVELS + blueLevel + BLUE.lastLevel;
+    if (!colors[key]) {
+      const cones = sides[side];
+      const gain = Math.exp(lightLevel * LIGHT.level);
+      colors[key] = hexFromCones(cones[0] * gain, cones[1] * gain, cones[2] * gain * Math.exp(blueLevel * BLUE.level));
+    }
+    return colors[key];
+  };
+}
+
+/** A colour for each dot of the control plate. `figure` holds 1 for the dots on the number. */
+export function controlColors(random, figure) {
+  const mix = mixer([CONTROL_GROUND, CONTROL_FIGURE]);
+  return Array.from(figure, (side) => mix(side, drawWithin(random, CONTROL_NOISE), 0));
+}
+
+/**
+ * A colour for each dot of a red/green plate. Each ghost, a wrong choice, steps L and M together by as much as the
+ * figure steps them apart, so to an eye that lacks either cone all four choices are equally present.
+ */
+export function redGreenColors(random, figure, ghosts) {
+  const baseBlue = drawFrom(random, BASE_BLUES);
+  const redder = (drawSign(random) * CONE_STEP) / 2;
+  const mix = mixer(
+    [-redder, redder].map((step) => [Math.exp(step), Math.exp(-step), baseBlue].map((cone) => cone * MEAN_LUMINANCE)),
+  );
+  const ghostSteps = ghosts.map(() => drawSign(random) * CONE_STEP);
+  return Array.from(figure, (side, dot) => {
+    let step = 0;
+    for (let ghost = 0; ghost < ghosts.length; ghost++) {
+      step += ghosts[ghost][dot] * ghostSteps[ghost];
+    }
+    // Lightness scales all three cones, so the step is taken back out of S.
+    return mix(side, drawWithin(random, LIGHT.noise) + step, drawWithin(random, BLUE.noise) - step);
+  });
+}
