@@ -1,0 +1,78 @@
+import {greatest} from 'd3-array';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {Linking, Platform, StyleSheet, View} from 'react-native';
+import {Camera, VisionCamera, getDefaultCameraDevice} from 'react-native-vision-camera';
+
+// A blink lasts about a tenth of a second, so a camera left to slow down in dim light would miss some.
+const CONSTRAINTS = [{fps: 30}];
+
+/** ML Kit uploads usage metrics. The Android manifest removes its uploader; iOS has no such switch. */
+export const DETECTOR_SENDS_METRICS = Platform.OS === 'ios';
+
+export const openCameraSettings = () => Linking.openSettings();
+
+export async function requestCameraAccess() {
+  try {
+    if (!(await getDefaultCameraDevice('front'))) {
+      return 'unavailable';
+    }
+    return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
+  } catch {
+    return 'unavailable';
+  }
+}
+
+function opennessOfNearest(faces) {
+  const face = greatest(faces, ({bounds}) => bounds.width);
+  return face ? {left: face.leftEyeOpenProbability, right: face.rightEyeOpenProbability} : null;
+}
+
+export function FaceCamera({style, onOpenness, onFailure}) {
+  const [outputs, setOutputs] = useState(null);
+  const report = useEffectEvent((faces) => onOpenness(opennessOfNearest(faces)));
+  const fail = useEffectEvent((error) => onFailure(error));
+
+  useEffect(() => {
+    let shown = true;
+    try {
+      // Required here so that ML Kit is not touched before a blink run. The package's own hook is no use: it builds
+      // a new output, and so restarts the camera, on every render.
+      const {createFaceDetectorOutput} = require('react-native-vision-camera-face-detector');
+      const detector = createFaceDetectorOutput({
+        cameraFacing: 'front',
+        outputResolution: 'preview',
+        performanceMode: 'fast',
+        runClassifications: true,
+        onFacesDetected: (faces) => shown && report(faces),
+        onError: (error) => shown && fail(error),
+      });
+      setOutputs([detector]);
+    } catch (error) {
+      fail(error);
+    }
+    return () => {
+      shown = false;
+    };
+  }, []);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {outputs && (
+        <Camera
+          isActive
+          device="front"
+          outputs={outputs}
+          constraints={CONSTRAINTS}
+          orientationSource="interface"
+          implementationMode="compatible"
+          style={StyleSheet.absoluteFill}
+          onError={onFailure}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {overflow: 'hidden'},
+});
