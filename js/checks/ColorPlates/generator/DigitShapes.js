@@ -1,5 +1,5 @@
 const STROKE_RADIUS = 14.5;
-const HALF_WIDTH = 56;
+const HALF_WIDTH = 62;
 const HALF_HEIGHT = 88;
 const PEN_STEP = 3;
 
@@ -21,7 +21,7 @@ function arc(x, y, radiusX, radiusY, fromDegrees, toDegrees) {
   }));
 }
 
-const six = () => [arc(0, 31, 39, 41, 0, 360), arc(31, 28, 70, 100, 180, 264)];
+const six = () => [arc(0, 31, 39, 41, 0, 360), arc(25, 28, 64, 100, 180, 270)];
 
 const upsideDown = (strokes) => strokes.map((stroke) => stroke.map(({x, y}) => ({x: -x, y: -y})));
 
@@ -30,7 +30,7 @@ const upsideDown = (strokes) => strokes.map((stroke) => stroke.map(({x, y}) => (
 const STROKES = {
   2: () => [arc(0, -35, 37, 37, 195, 400), line(28.3, -11.2, -38, 72), line(-38, 72, 39, 72)],
   3: () => [line(-34, -72, 34, -72), line(34, -72, -7, -13), arc(-4, 29.5, 43, 42.5, 266, 505)],
-  4: () => [line(-6, -72, -40, 30), line(-40, 30, 41, 30), line(22, -14, 22, 72)],
+  4: () => [line(20, -72, -45, 32), line(-45, 32, 45, 32), line(25, -72, 25, 72)],
   5: () => [line(34, -72, -26, -72), line(-26, -72, -32, -8), arc(-5, 27, 44, 45, 232, 500)],
   6: six,
   7: () => [line(-39, -72, 39, -72), line(39, -72, -14, 72)],

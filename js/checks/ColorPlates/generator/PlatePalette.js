@@ -1,3 +1,4 @@
+import {sum} from 'd3-array';
 import {hexFromCones} from './ConeColor';
 import {drawFrom, drawSign, drawWithin} from './SeedStreams';
 
@@ -5,8 +6,12 @@ export const PLATE_GROUND = '#f4f4f4';
 
 // Steps and noise are natural logarithms of cone excitation, so 0.04 is about 4%.
 const MEAN_LUMINANCE = 0.4;
-// From the greener side to the redder, L rises and M falls by this much. A dichromat is left with one of the two.
-const CONE_STEP = 0.04;
+// From the greener side to the redder, L rises and M falls. A dichromat is left with one of the two steps. L's is
+// the smaller because a wide-gamut screen without colour management stretches it by a third.
+const L_STEP = 0.036;
+const M_STEP = -0.047;
+// A ghost's step lies either side of those, so that the answer stays lost among them when a screen bends the steps.
+const GHOST_STEP = {mean: 0.045, spread: 0.03};
 // S as a share of neutral: from olive and tan to grey-green and rose.
 const BASE_BLUES = [0.55, 0.7, 0.85, 1];
 
@@ -17,7 +22,7 @@ const BLUE = {noise: 0.18, level: 0.12, lastLevel: 2};
 
 // Dark orange on pale grey, as L, M and S: their lightness alone shows the number to any eye.
 const CONTROL_FIGURE = [0.222, 0.158, 0.028];
-const CONTROL_GROUND = [0.55, 0.55, 0.52];
+const CONTROL_GROUND = [0.55, 0.55, 0.55];
 const CONTROL_NOISE = 0.2;
 
 const LIGHT_LEVELS = 2 * LIGHT.lastLevel + 1;
@@ -46,18 +51,22 @@ export function controlColors(random, figure) {
 }
 
 /**
- * A colour for each dot of a red/green plate. Each ghost, a wrong choice, steps L and M together by as much as the
+ * A colour for each dot of a red/green plate. Each ghost, a wrong choice, steps L and M together by about as much as the
  * figure steps them apart, so to an eye that lacks either cone all four choices are equally present.
  */
 export function redGreenColors(random, figure, ghosts) {
   const baseBlue = drawFrom(random, BASE_BLUES);
-  const redder = (drawSign(random) * CONE_STEP) / 2;
+  const redder = drawSign(random) / 2;
   const mix = mixer(
-    [-redder, redder].map((step) => [Math.exp(step), Math.exp(-step), baseBlue].map((cone) => cone * MEAN_LUMINANCE)),
+    [-redder, redder].map((side) =>
+      [Math.exp(side * L_STEP), Math.exp(side * M_STEP), baseBlue].map((cone) => cone * MEAN_LUMINANCE),
+    ),
   );
-  const ghostSteps = ghosts.map(() => drawSign(random) * CONE_STEP);
+  const ghostSteps = ghosts.map(() => drawSign(random) * (GHOST_STEP.mean + drawWithin(random, GHOST_STEP.spread)));
+  // Centring the steps keeps the dots under all three ghosts within the levels.
+  const offset = -sum(ghostSteps) / 2;
   return Array.from(figure, (side, dot) => {
-    let step = 0;
+    let step = offset;
     for (let ghost = 0; ghost < ghosts.length; ghost++) {
       step += ghosts[ghost][dot] * ghostSteps[ghost];
     }
