@@ -1,0 +1,87 @@
+const {once} = require('events');
+const {refusal, startRig} = require('./RelayRig');
+const {sampleQuestion, sampleScan} = require('./SampleCalls');
+
+const sending = (status, body, headers) => (_, response) => response.writeHead(status, headers).end(body);
+const choosing = (choice) => sending(200, JSON.stringify({choices: [choice]}));
+
+function trickling(_, response) {
+  const drip = setInterval(() => response.write(' '), 10);
+  response.on('close', () => clearInterval(drip));
+}
+
+function hangingUp(_, response) {
+  response.write('{"choices":', () => response.destroy());
+}
+
+describe.each([
+  ['/scan', sampleScan],
+  ['/coach', sampleQuestion],
+])('%s', (path, sample) => {
+  test.each([
+    ['a refusal', choosing({message: {content: null, refusal: 'No.'}}), 'model_refused'],
+    ['a filtered answer', choosing({finish_reason: 'content_filter', message: {content: 'It'}}), 'model_refused'],
+    ['a blank answer', ' \n', 'model_bad_reply'],
+    ['reasoning alone', choosing({message: {content: '', reasoning_content: 'Hm.'}}), 'model_bad_reply'],
+    ['unfinished reasoning', '<think>Probably nothing', 'model_bad_reply'],
+    ['content that is not text', choosing({message: {content: 7}}), 'model_bad_reply'],
+    ['no choices', sending(200, '{"choices": []}'), 'model_bad_reply'],
+    ['null', sending(200, 'null'), 'model_bad_reply'],
+    ['an empty body', sending(200, ''), 'model_bad_reply'],
+    ['a web page', sending(200, '<html>'), 'model_bad_reply'],
+    ['a flood', 'a'.repeat(2e6), 'model_bad_reply'],
+    ['a redirect', sending(307, '', {location: '/v1/chat/completions'}), 'model_failed'],
+    ['401', sending(401, '{}'), 'model_failed'],
+    ['429', sending(429, '{}'), 'model_failed'],
+    ['500', sending(500, 'oops'), 'model_failed'],
+    ['a dropped connection', hangingUp, 'model_failed'],
+  ])('%s from the model gets its code, and is not retried', async (_, answer, errorCode) => {
+    const {model, post} = await startRig();
+    model.answerWith(answer);
+    expect(await post(path, sample())).toEqual(refusal(502, errorCode));
+    expect(model.requests).toHaveLength(1);
+  });
+
+  test.each([
+    ['silence', () => {}],
+    ['an endless trickle', trickling],
+  ])('%s times out', async (_, answer) => {
+    const {model, post} = await startRig({MODEL_TIMEOUT_MS: '150'});
+    model.answerWith(answer);
+    expect(await post(path, sample())).toEqual(refusal(504, 'model_timeout'));
+  });
+
+  test('a model that is down has failed', async () => {
+    const {model, post} = await startRig();
+    await model.close();
+    expect(await post(path, sample())).toEqual(refusal(502, 'model_failed', /ECONNREFUSED/));
+  });
+
+  test('with no model set, nothing is made up', async () => {
+    const {post} = await startRig({MODEL_URL: ''});
+    expect(await post(path, sample())).toEqual(refusal(503, 'not_set_up'));
+  });
+});
+
+test('with no key or model name set, none is sent', async () => {
+  const {model, post} = await startRig();
+  await post('/coach', sampleQuestion());
+  expect(model.requests[0].headers).not.toHaveProperty('authorization');
+  expect(model.requests[0].body).not.toHaveProperty('model');
+});
+
+test('a caller who leaves stops the model, and the call does not count', async () => {
+  const {model, post} = await startRig({DAILY_CALL_LIMIT: '1'});
+  const caller = new AbortController();
+  const modelStopped = new Promise((resolve) => {
+    model.answerWith((_, response) => {
+      resolve(once(response, 'close'));
+      caller.abort();
+    });
+  });
+  await expect(post('/coach', sampleQuestion(), {signal: caller.signal})).rejects.toThrow(/abort/);
+  await modelStopped;
+
+  model.answerWith('Hello.');
+  expect((await post('/coach', sampleQuestion())).status).toBe(200);
+});
