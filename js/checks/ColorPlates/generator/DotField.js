@@ -8,8 +8,8 @@ const LARGEST = DOT_RADII[DOT_RADII.length - 1];
 // The size each new dot tries first, as places in DOT_RADII. It shrinks until it fits.
 const FIRST_TRIES = [0, 1, 1, 2, 2, 2, 3, 3, 3, 4, 4, 5, 5, 6, 7, 8, 9];
 // Dots this close, though not touching, still form a nook that the next dot can sit in.
-const NOOK_WIDTH = 4;
-const CELL = 12;
+const NOOK_WIDTH = 3;
+const CELL = 8;
 const COLUMNS = Math.ceil(PLATE_SIZE / CELL) + 2;
 // Touching dots must not count as overlapping through rounding error.
 const CLEARANCE = DOT_GAP - 1e-6;
@@ -77,6 +77,23 @@ function fillNook(grid, a, b, random) {
   return smallest;
 }
 
+// The nooks that a dot set between `a` and `b` forms with them and with its other close neighbours.
+function openNooks(nooks, grid, a, b, dot) {
+  nooks.push(a, dot, dot, b);
+  const neighbours = neighboursAt(grid, dot.x, dot.y);
+  for (let index = 0; index < neighbours.length; index++) {
+    const other = neighbours[index];
+    const apartX = other.x - dot.x;
+    const apartY = other.y - dot.y;
+    const near = other.radius + dot.radius + NOOK_WIDTH;
+    if (apartX * apartX + apartY * apartY < near * near && other !== a && other !== b) {
+      // Of the two sides of this pair, only the one that faces away from `a` and `b` can have room.
+      const nearerToA = (b.x - a.x) * apartX + (b.y - a.y) * apartY < 0;
+      nooks.push(nearerToA ? other : dot, nearerToA ? dot : other);
+    }
+  }
+}
+
 // A ring of dots against the rim, clockwise, which gives the plate a round edge.
 function rimDots(random) {
   const sizes = [];
@@ -117,17 +134,7 @@ export function packDots(random) {
     const b = nooks[next + 1];
     const dot = fillNook(grid, a, b, random);
     if (dot) {
-      nooks.push(a, dot, dot, b);
-      const neighbours = neighboursAt(grid, dot.x, dot.y);
-      for (let index = 0; index < neighbours.length; index++) {
-        const other = neighbours[index];
-        const apartX = other.x - dot.x;
-        const apartY = other.y - dot.y;
-        const near = other.radius + dot.radius + NOOK_WIDTH;
-        if (apartX * apartX + apartY * apartY < near * near && other !== a && other !== b) {
-          nooks.push(other, dot, dot, other);
-        }
-      }
+      openNooks(nooks, grid, a, b, dot);
       addToGrid(grid, dot);
       dots.push(dot);
     }

@@ -6,14 +6,16 @@ import {streamFor} from './SeedStreams';
 // A circle from its leftmost point. Two half arcs, since one arc that ends where it starts draws nothing.
 const CIRCLES = DOT_RADII.map((r) => `a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`);
 
+// The palette has room for three ghosts, also when a stored answer is not among the choices.
+const GHOST_COUNT = 3;
+
 const toTenths = (coordinate) => Math.round(coordinate * 10) / 10;
 
 /** A plan's plate as one SVG path a colour, since every drawn shape costs a native view. */
 export function drawPlate(plan) {
   const dots = packDots(streamFor(plan.seed, 'dots'));
-  const stencils = stencilChoices(plan, dots);
-  const figure = stencils[plan.choices.indexOf(plan.answer)];
-  const ghosts = stencils.filter((stencil) => stencil !== figure);
+  const wrongChoices = plan.choices.filter((choice) => choice !== plan.answer).slice(0, GHOST_COUNT);
+  const [figure, ...ghosts] = stencilChoices({seed: plan.seed, choices: [plan.answer, ...wrongChoices]}, dots);
   const random = streamFor(plan.seed, 'colors');
   const colors = plan.control ? controlColors(random, figure) : redGreenColors(random, figure, ghosts);
 

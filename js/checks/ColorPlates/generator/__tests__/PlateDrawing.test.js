@@ -1,0 +1,71 @@
+import {createHash} from 'crypto';
+import {greatest, range, sum} from 'd3-array';
+import {drawPlate, planPlates} from '..';
+import {DIGITS} from '../DigitShapes';
+import {stencilChoices} from '../NumberStencil';
+
+const PLATES = range(12)
+  .flatMap(planPlates)
+  .map((plan) => ({plan, drawing: drawPlate(plan)}));
+
+const EVERY_NUMBER = DIGITS.flatMap((tens) => DIGITS.map((units) => 10 * tens + units));
+
+const channels = (color) => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
+
+// Sorts the dots into the redder and the greener, then tries all 64 numbers on the smaller group.
+function readByHue(seed, drawing) {
+  const dots = drawing.flatMap(({color, path}) => {
+    const [red, green, blue] = channels(color);
+    const redness = (red - 0.85 * green - 0.15 * blue) / green;
+    return [...path.matchAll(/M(\S+) (\S+)a(\S+)/g)].map(([, x, y, r]) => ({x: +x + +r, y: +y, redness}));
+  });
+  const meanRedness = sum(dots, ({redness}) => redness) / dots.length;
+  const redder = dots.map(({redness}) => redness > meanRedness);
+  const figureIsRedder = sum(redder) < dots.length / 2;
+  const stencils = stencilChoices({seed, choices: EVERY_NUMBER}, dots);
+  const agreement = (stencil) => stencil.filter((on, dot) => (on === 1) === (redder[dot] === figureIsRedder)).length;
+  return EVERY_NUMBER[stencils.indexOf(greatest(stencils, agreement))];
+}
+
+test('a plate is at most 140 paths, each with its own colour', () => {
+  PLATES.forEach(({drawing}) => {
+    expect(drawing.length).toBeLessThanOrEqual(140);
+    expect(new Set(drawing.map(({color}) => color)).size).toBe(drawing.length);
+  });
+});
+
+test('no colour falls outside sRGB', () => {
+  const colors = new Set(PLATES.flatMap(({drawing}) => drawing.map(({color}) => color)));
+  expect([...colors].filter((color) => !/^#[0-9a-f]{6}$/.test(color))).toEqual([]);
+});
+
+test('paths are closed circles in plain decimals, which every SVG parser takes', () => {
+  const circle = /M\d+(?:\.\d)? \d+(?:\.\d)?a(\d(?:\.5)?) \1 0 1 0 (\d+) 0a\1 \1 0 1 0 -\2 0z/g;
+  const paths = PLATES.flatMap(({drawing}) => drawing.map(({path}) => path));
+  expect(paths.join('').replace(circle, '')).toBe('');
+});
+
+test('hue alone picks the answer out of all 64 numbers', () => {
+  const plates = PLATES.slice(0, 32);
+  expect(plates.map(({plan, drawing}) => readByHue(plan.seed, drawing))).toEqual(plates.map(({plan}) => plan.answer));
+});
+
+test('the dots lie in the same places whatever the answer', () => {
+  const {plan} = PLATES[1];
+  const circles = (answer) =>
+    drawPlate({...plan, answer})
+      .flatMap(({path}) => path.match(/M[^M]+/g))
+      .sort();
+  plan.choices.forEach((answer) => expect(circles(answer)).toEqual(circles(plan.answer)));
+});
+
+test.each([false, true])('a stored answer is drawn even if it is not among the choices (control: %s)', (control) => {
+  const plan = {seed: 7, control, choices: [24, 37, 43, 89], answer: 65};
+  expect(readByHue(plan.seed, drawPlate(plan))).toBe(65);
+});
+
+// Results store only the seed and the answers, so a change here changes the plates that people look back at.
+test('a seed keeps its plates', () => {
+  const drawings = JSON.stringify(planPlates(2024).map(drawPlate));
+  expect(createHash('sha256').update(drawings).digest('hex').slice(0, 16)).toBe('bc4bfb9a9b6961ba');
+});

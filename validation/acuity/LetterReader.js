@@ -1,0 +1,23 @@
+import {randomNormal} from 'd3-random';
+
+const KEYS = [...'CDHKNORSVZ'];
+const SLIP_RATE = 0.02;
+
+/**
+ * An eye that makes a letter out when its size, in logMAR, beats a threshold that wavers from letter to letter. It
+ * then slips 2% of the time, and otherwise guesses. So a letter is right with chance 0.1 + 0.88 Φ((size − acuity) ÷ spread).
+ */
+export function letterReader(random, acuity, spread) {
+  const waver = randomNormal.source(random)(0, spread);
+  const anyOf = (keys) => keys[Math.floor(random() * keys.length)];
+  return (letter, size) => {
+    if (size < acuity + waver()) {
+      return anyOf(KEYS);
+    }
+    return random() < SLIP_RATE ? anyOf(KEYS.filter((key) => key !== letter)) : letter;
+  };
+}
+
+/** A 0.0 logMAR letter subtends five minutes of arc. */
+export const sizeOnRetina = (heightMm, distanceMm) =>
+  Math.log10((2 * Math.atan(heightMm / 2 / distanceMm) * (180 / Math.PI) * 60) / 5);

@@ -1,0 +1,34 @@
+import {drawPlate, planPlates} from '../js/checks/ColorPlates/generator';
+import {acuityContext, acuityFindings, APP_RULES} from './acuity/AcuityStudy';
+import {choiceFindings} from './color/ChoiceStudy';
+import {colorFindings} from './color/ColorStudy';
+import {missesIn} from './Findings';
+
+const ACUITY_OBSERVERS = 20000;
+const COLOR_TESTS = 1500;
+const CHOICE_TESTS = 20000;
+
+function print(title, findings) {
+  const widthOf = (key) => Math.max(...findings.filter(({target}) => target).map((finding) => finding[key].length));
+  const nameWidth = Math.max(...findings.map(({name}) => name.length));
+  console.log(`\n${title}`);
+  for (const {name, figure, target, met} of findings) {
+    const verdict = target ? [target.padEnd(widthOf('target')), met ? 'ok' : 'MISSED'] : [];
+    console.log(['', name.padEnd(nameWidth), figure.padEnd(widthOf('figure')), ...verdict].join('  ').trimEnd());
+  }
+  return findings;
+}
+
+const misses = missesIn([
+  ...print(`Acuity: ${ACUITY_OBSERVERS} simulated observers, each tested twice`, [
+    ...acuityFindings(APP_RULES, ACUITY_OBSERVERS),
+    ...acuityContext(ACUITY_OBSERVERS),
+  ]),
+  ...print(`Colour: ${COLOR_TESTS} tests for each simulated observer`, [
+    ...colorFindings(drawPlate, COLOR_TESTS),
+    ...choiceFindings(planPlates, CHOICE_TESTS),
+  ]),
+]);
+
+console.log(misses.length === 0 ? '\nEvery target is met.' : `\nMissed:\n  ${misses.join('\n  ')}`);
+process.exitCode = misses.length === 0 ? 0 : 1;
