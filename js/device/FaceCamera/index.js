@@ -1,7 +1,8 @@
 import {greatest} from 'd3-array';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Linking, Platform, StyleSheet, View} from 'react-native';
-import {Camera, VisionCamera, getDefaultCameraDevice} from 'react-native-vision-camera';
+import {Camera, getDefaultCameraDevice} from 'react-native-vision-camera';
+import {askForCamera} from './CameraPermission';
 
 // A blink lasts about a tenth of a second, so a camera left to slow down in dim light would miss some.
 const CONSTRAINTS = [{fps: 30}];
@@ -16,7 +17,7 @@ export async function requestCameraAccess() {
     if (!(await getDefaultCameraDevice('front'))) {
       return 'unavailable';
     }
-    return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
+    return (await askForCamera()) ? 'granted' : 'denied';
   } catch {
     return 'unavailable';
   }

@@ -4,7 +4,7 @@ import {Platform} from 'react-native';
 import FileSystem from 'react-native-fs';
 import NativeCropper from 'react-native-image-crop-picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {VisionCamera} from 'react-native-vision-camera';
+import {askForCamera} from '../FaceCamera/CameraPermission';
 import {
   FRAME_EDGE,
   SCAN_QUALITY,
@@ -39,7 +39,7 @@ async function openPicker(source) {
     return launchImageLibrary({mediaType: 'photo'});
   }
   // The picker never asks: without permission it fails on Android and shows a black preview on iOS.
-  if (!(await VisionCamera.requestCameraPermission())) {
+  if (!(await askForCamera())) {
     throw photoError('camera_denied');
   }
   return launchCamera({mediaType: 'photo', cameraType: 'front'});
