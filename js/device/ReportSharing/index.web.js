@@ -1,30 +1,36 @@
-const FRAME_ID = 'printed-report';
+let discardLatest;
 
-function loadHiddenFrame(html) {
+export async function removeReports() {
+  discardLatest?.();
+  discardLatest = undefined;
+}
+
+export async function shareReport({html, fileName}) {
+  discardLatest?.();
   const frame = document.createElement('iframe');
-  frame.id = FRAME_ID;
   // Enough for this page to open the frame's print dialog; no script in the frame can run.
   frame.sandbox = 'allow-same-origin allow-modals';
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   frame.srcdoc = html;
-  return new Promise((resolve) => {
-    frame.onload = () => resolve(frame);
+
+  const pageTitle = document.title;
+  const restoreTitle = () => {
+    if (document.title === fileName) {
+      document.title = pageTitle;
+    }
+  };
+  // The frame outlives this call, because print() can return before the browser has read it.
+  discardLatest = () => {
+    restoreTitle();
+    frame.remove();
+  };
+
+  await new Promise((resolve) => {
+    frame.onload = resolve;
     document.body.append(frame);
   });
-}
-
-export async function shareReport({html, fileName}) {
-  const earlier = document.getElementById(FRAME_ID);
-  // The frame outlives this call, because phone browsers return from print() before they have printed.
-  const frame = await loadHiddenFrame(html);
-  earlier?.remove();
-  // Browsers name the PDF after a title: some the frame's, some the page's.
-  const pageTitle = document.title;
+  // Chromium names the PDF after the page's title, and heads its pages with the frame's.
   document.title = frame.contentDocument.title = fileName;
+  frame.contentWindow.addEventListener('afterprint', restoreTitle);
   frame.contentWindow.print();
-  document.title = pageTitle;
-}
-
-export async function removeReports() {
-  document.querySelectorAll(`#${FRAME_ID}`).forEach((frame) => frame.remove());
 }
