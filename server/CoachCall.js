@@ -26,11 +26,12 @@ function alternate(messages) {
 function writeRequest({results, messages, text}, model) {
   // Results ride in the last turn: they lack the system's authority there, and a full context drops old turns first.
   const question = {role: 'user', text: `Saved results: ${JSON.stringify(results)}\n\nQuestion: ${text}`};
-  return JSON.stringify({
+  const json = JSON.stringify({
     messages: [{role: 'system', content: COACH_PROMPT}, ...alternate([...messages, question])],
     temperature: 0.3,
     ...model,
   });
+  return Buffer.from(json);
 }
 
 function readReply({text, isCutShort}) {
@@ -50,6 +51,7 @@ const coachCall = {
   dailyLimit: 50,
   // The longest valid body fits even with every character written as an escaped surrogate pair.
   bodyLimit: 384 * 1024,
+  parseBody: JSON.parse,
   bodySchema: coachBody,
   writeRequest,
   readReply,

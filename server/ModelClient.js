@@ -38,7 +38,9 @@ function createModelClient({url, key, timeoutMs}) {
   const headers = {'content-type': 'application/json', ...(key && {authorization: `Bearer ${key}`})};
 
   async function post(body, signal) {
-    const response = await pool.request({path, method: 'POST', headers, body, signal});
+    const length = [body].flat().reduce((sum, part) => sum + part.length, 0);
+    const sized = {...headers, 'content-length': String(length)};
+    const response = await pool.request({path, method: 'POST', headers: sized, body, signal});
     if (response.statusCode !== 200) {
       await response.body.dump();
       throw new Refusal('model_failed', `The model server answered ${response.statusCode}.`);
@@ -46,7 +48,7 @@ function createModelClient({url, key, timeoutMs}) {
     return response.body.json();
   }
 
-  /** The model is stopped when `caller`, the response being waited for, closes. */
+  /** `body` is a Buffer or a list of them. The model is stopped when `caller`, the response being waited for, closes. */
   async function ask(body, caller) {
     // undici takes an emitter as a signal, and it costs far less than an AbortController.
     const signal = new EventEmitter();

@@ -25,20 +25,14 @@ function asRefusal(error, request) {
   if (error.statusCode === 413) {
     return new Refusal('too_large', `The body is too large: the limit is ${request.routeOptions.bodyLimit} bytes.`);
   }
-  if (error.statusCode < 500) {
+  if (error instanceof SyntaxError || error.statusCode < 500) {
     return new Refusal('bad_request', 'The body must be JSON, sent as application/json.');
   }
   return new Refusal('model_failed', `The relay met an unexpected ${error.name}.`);
 }
 
 function buildRelay(settings, {now = Date.now, log = console.error} = {}) {
-  const relay = fastify({
-    requestTimeout: UPLOAD_TIMEOUT_MS,
-    ajv: {customOptions: {coerceTypes: false}},
-    // Bodies are read field by field and never merged, so a search of each frame for such keys buys nothing.
-    onProtoPoisoning: 'ignore',
-    onConstructorPoisoning: 'ignore',
-  });
+  const relay = fastify({requestTimeout: UPLOAD_TIMEOUT_MS, ajv: {customOptions: {coerceTypes: false}}});
   const model = settings.model && createModelClient(settings.model);
   const modelOptions = {model: settings.model?.name, max_tokens: MAX_ANSWER_TOKENS, stream: false};
   const allCalls = createDailyAllowance({
@@ -48,14 +42,15 @@ function buildRelay(settings, {now = Date.now, log = console.error} = {}) {
     now,
   });
 
-  for (const call of [scanCall, coachCall]) {
+  async function addRoute(scope, call) {
     const perInstall = createDailyAllowance({
       limit: call.dailyLimit,
       errorCode: 'daily_limit',
       message: `The limit is ${call.dailyLimit} ${call.noun} a day. The count starts again at midnight UTC.`,
       now,
     });
-    relay.post(call.path, {bodyLimit: call.bodyLimit, schema: {body: call.bodySchema}}, async ({body}, reply) => {
+    scope.addContentTypeParser('application/json', {parseAs: 'buffer'}, async (_, bytes) => call.parseBody(bytes));
+    scope.post(call.path, {bodyLimit: call.bodyLimit, schema: {body: call.bodySchema}}, async ({body}, reply) => {
       call.checkBody?.(body);
       if (!isEntitled(body.entitlement, now())) {
         throw new Refusal('no_entitlement', 'This needs an active subscription.');
@@ -80,6 +75,7 @@ function buildRelay(settings, {now = Date.now, log = console.error} = {}) {
     }
     reply.code(status).send({errorCode, message});
   });
+  [scanCall, coachCall].forEach((call) => relay.register((scope) => addRoute(scope, call)));
   return relay;
 }
 

@@ -22,7 +22,8 @@ const paidCall = (fields) => ({
   properties: {installId, entitlement, ...fields},
 });
 
-const scanBody = paidCall({eye: {enum: ['left', 'right']}, frame: {type: 'string'}});
+// The frame is a Buffer by now, which checkFrame looks at.
+const scanBody = paidCall({eye: {enum: ['left', 'right']}, frame: {}});
 
 const coachBody = paidCall({
   results: {type: 'array', maxItems: 20, items: text(300)},

@@ -1,6 +1,7 @@
-const {checkFrame} = require('./JpegFrame');
+const {MAX_SCAN_BYTES, checkFrame} = require('./JpegFrame');
 const {Refusal} = require('./Refusal');
 const {scanBody} = require('./RequestSchemas');
+const {parseScanBody} = require('./ScanBody');
 const {SCAN_PROMPT} = require('./SystemPrompts');
 
 const URGENCIES = ['routine', 'soon', 'urgent'];
@@ -47,9 +48,9 @@ function writeRequest({eye, frame}, model) {
     temperature: 0,
     ...model,
   });
-  // Checked base64 needs no escaping, and JSON.stringify would read it a character at a time.
-  const at = json.indexOf(FRAME_SLOT);
-  return json.slice(0, at) + frame + json.slice(at + FRAME_SLOT.length);
+  // Checked base64 needs no escaping, so its bytes are sent in the slot without a copy.
+  const slot = json.indexOf(FRAME_SLOT);
+  return [Buffer.from(json.slice(0, slot)), frame, Buffer.from(json.slice(slot + FRAME_SLOT.length))];
 }
 
 function parseAnswer(text) {
@@ -99,7 +100,8 @@ const scanCall = {
   path: '/scan',
   noun: 'scans',
   dailyLimit: 10,
-  bodyLimit: 2 * 1024 * 1024,
+  bodyLimit: MAX_SCAN_BYTES,
+  parseBody: parseScanBody,
   bodySchema: scanBody,
   checkBody: ({frame}) => checkFrame(frame),
   writeRequest,

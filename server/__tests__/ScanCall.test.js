@@ -33,6 +33,19 @@ test('the model gets the frame, the eye and the key, and nothing about the insta
 });
 
 test.each([
+  ['indented', (scan) => JSON.stringify(scan, null, 2)],
+  ['with escaped slashes', (scan) => JSON.stringify(scan).replaceAll('/', '\\/')],
+  ['after a nested frame', (scan) => JSON.stringify({note: {frame: 'AAAA'}, ...scan})],
+  ['after a key that ends alike', (scan) => JSON.stringify({'é"frame': 'AAAA', ...scan})],
+  ['after an earlier frame', (scan) => `{"frame":"AAAA",${JSON.stringify(scan).slice(1)}`],
+])('the frame is found in JSON written %s', async (_, write) => {
+  const {model, post} = await startRig();
+  const scan = sampleScan();
+  expect((await post('/scan', write(scan))).status).toBe(200);
+  expect(model.requests[0].body.messages[1].content[0].image_url.url).toBe(`data:image/jpeg;base64,${scan.frame}`);
+});
+
+test.each([
   ['a json fence', `\`\`\`json\n${urgentJson}\n\`\`\``],
   ['a bare fence', `\n\`\`\`\n${urgentJson}\n\`\`\`\n`],
   ['reasoning that tries another answer', `<think>Perhaps ${routineJson}</think>\n${urgentJson}`],
