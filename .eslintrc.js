@@ -33,6 +33,7 @@ module.exports = {
   extends: ['@react-native'],
   plugins: ['import'],
   env: {es2022: true},
+  globals: {performance: 'readonly'},
   ignorePatterns: ['/dist/', '/build/', '/android/', '/ios/', '!.*.js'],
   settings: {'import/ignore': ['node_modules']},
   rules: {

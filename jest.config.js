@@ -29,6 +29,7 @@ module.exports = {
       displayName: 'node',
       roots: ['<rootDir>/server', '<rootDir>/validation'],
       testMatch: ['**/*.test.js'],
+      transform: {'\\.m?js$': 'babel-jest'},
       transformIgnorePatterns,
     },
   ],

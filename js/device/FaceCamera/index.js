@@ -1,14 +1,14 @@
 import {greatest} from 'd3-array';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {Linking, Platform, StyleSheet, View} from 'react-native';
+import {Linking, StyleSheet, View} from 'react-native';
 import {Camera, getDefaultCameraDevice} from 'react-native-vision-camera';
 import {askForCamera} from './CameraPermission';
 
 // A blink lasts about a tenth of a second, so a camera left to slow down in dim light would miss some.
 const CONSTRAINTS = [{fps: 30}];
 
-/** ML Kit uploads usage metrics. The Android manifest removes its uploader; iOS has no such switch. */
-export const DETECTOR_SENDS_METRICS = Platform.OS === 'ios';
+/** ML Kit is closed source, so people are told of it. The manifest and the Podfile disable its metrics uploader. */
+export const DETECTOR_IS_ML_KIT = true;
 
 export const openCameraSettings = () => Linking.openSettings();
 

@@ -4,7 +4,7 @@ import {createOpennessGauge} from './EyelidRules';
 
 const MIRRORED = {position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', transform: 'scaleX(-1)'};
 
-export const DETECTOR_SENDS_METRICS = false;
+export const DETECTOR_IS_ML_KIT = false;
 
 /** A page cannot open the browser's settings. */
 export const openCameraSettings = null;

@@ -1,6 +1,6 @@
 import {act, render} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {DETECTOR_SENDS_METRICS, FaceCamera, openCameraSettings, requestCameraAccess} from '..';
+import {DETECTOR_IS_ML_KIT, FaceCamera, openCameraSettings, requestCameraAccess} from '..';
 import {camera, created, detectors, devices, session} from './FakeNitro';
 
 jest.mock('react-native-nitro-modules', () => require('./FakeNitro').nitro);
@@ -35,7 +35,7 @@ test.each([
 test('an iPhone can open settings, and owns up to its metrics', () => {
   openCameraSettings();
   expect(Linking.openSettings).toHaveBeenCalled();
-  expect(DETECTOR_SENDS_METRICS).toBe(true);
+  expect(DETECTOR_IS_ML_KIT).toBe(true);
 });
 
 test('the detector loads on mount, and watches the front camera at 30 fps', async () => {

@@ -1,0 +1,21 @@
+import {useEffect, useEffectEvent} from 'react';
+
+/** `actions` maps lower-case key names to handlers. A held key acts once unless `repeats` is set. */
+export function useKeyPresses(actions, {repeats = false} = {}) {
+  const onKeyDown = useEffectEvent((event) => {
+    const action = actions[event.key.toLowerCase()];
+    const meantForSomethingElse = event.ctrlKey || event.metaKey || document.querySelector('[aria-modal]');
+    if (action && !meantForSomethingElse) {
+      event.preventDefault();
+      if (repeats || !event.repeat) {
+        action();
+      }
+    }
+  });
+
+  useEffect(() => {
+    const listener = (event) => onKeyDown(event);
+    window.addEventListener('keydown', listener);
+    return () => window.removeEventListener('keydown', listener);
+  }, []);
+}

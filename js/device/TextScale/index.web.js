@@ -1,0 +1,20 @@
+import {useSyncExternalStore} from 'react';
+
+// Browsers announce no change of text size, so watch a box that is one rem wide.
+const probe = document.body.appendChild(document.createElement('div'));
+probe.style.cssText = 'position: absolute; width: 1rem';
+
+let scale = probe.offsetWidth / 16;
+const listeners = new Set();
+
+new ResizeObserver(([{contentRect}]) => {
+  scale = contentRect.width / 16;
+  listeners.forEach((listener) => listener());
+}).observe(probe);
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useTextScale = () => useSyncExternalStore(subscribe, () => scale);

@@ -1,0 +1,18 @@
+import {StyleSheet} from 'react-native';
+import {COLOR} from '../look/Palette';
+import {BORDER, RADIUS, TARGET} from '../look/Spacing';
+import {Glyph} from './Glyph';
+import {Touchable} from './Touchable';
+
+export function IconKey({icon, label, outlined, ...rest}) {
+  return (
+    <Touchable aria-label={label} style={[styles.key, outlined && styles.outlined]} {...rest}>
+      <Glyph name={icon} size={28} color={COLOR.ink} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill},
+  outlined: {width: TARGET.roomy, height: TARGET.roomy, borderWidth: BORDER, borderColor: COLOR.border},
+});

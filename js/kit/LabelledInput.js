@@ -1,0 +1,37 @@
+import {StyleSheet, View} from 'react-native';
+import {TextInput} from 'react-native-paper';
+import {TEXT_SIZE} from '../look/Lettering';
+import {COLOR} from '../look/Palette';
+import {RADIUS, SPACE, TARGET} from '../look/Spacing';
+import {BodyText} from './Typography';
+
+// The label stands above the box because Paper's floating one shrinks to 12 points.
+export function LabelledInput({label, error, testID, ...rest}) {
+  return (
+    <View style={styles.field}>
+      <BodyText bold>{label}</BodyText>
+      <TextInput
+        testID={testID}
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        maxFontSizeMultiplier={0}
+        contentStyle={styles.typed}
+        outlineStyle={styles.outline}
+        {...rest}
+      />
+      {error && (
+        <BodyText testID={`${testID}-error`} role="alert" color={COLOR.red}>
+          {error}
+        </BodyText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: SPACE.xs},
+  typed: {fontSize: TEXT_SIZE.body.fontSize, minHeight: TARGET.roomy},
+  outline: {borderRadius: RADIUS.key, borderWidth: 2},
+});

@@ -1,0 +1,66 @@
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import {COLOR} from '../look/Palette';
+import {COLUMN, SPACE} from '../look/Spacing';
+import {TapShield} from './TapGuard';
+import {useLargeText} from './useLargeText';
+
+const SCROLLING = {keyboardShouldPersistTaps: 'handled', alwaysBounceVertical: false};
+
+/** A scrolling column. `footer` holds the main actions: pinned below, unless large text needs the room. */
+export function Page({children, footer, ...scrollProps}) {
+  const pinned = !useLargeText();
+  return (
+    <View style={styles.page}>
+      <ScrollView {...SCROLLING} contentContainerStyle={styles.column} {...scrollProps}>
+        {children}
+        {!pinned && footer}
+      </ScrollView>
+      {pinned && footer && (
+        <View style={styles.footer}>
+          <View style={styles.actions}>{footer}</View>
+        </View>
+      )}
+      <TapShield />
+    </View>
+  );
+}
+
+/** A page whose rows are drawn only as they come into view. */
+export function ListPage({header, ...listProps}) {
+  return (
+    <View style={styles.page}>
+      <FlatList
+        {...SCROLLING}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}
+        windowSize={7}
+        {...listProps}
+      />
+      <TapShield />
+    </View>
+  );
+}
+
+/** For a stimulus: it gets the screen's whole width, with no padding, and the keys sit below, under the thumb. */
+export function StimulusPage({prompt, children, controls, ...scrollProps}) {
+  return (
+    <ScrollView {...SCROLLING} style={styles.page} contentContainerStyle={styles.stimulusPage} {...scrollProps}>
+      <View style={styles.prompt}>{prompt}</View>
+      <View style={styles.stimulus}>{children}</View>
+      <View style={styles.controls}>{controls}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  column: {...COLUMN, gap: SPACE.l, padding: SPACE.l},
+  footer: {borderTopWidth: 1, borderColor: COLOR.rule},
+  actions: {...COLUMN, gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m},
+  list: {...COLUMN, padding: SPACE.l},
+  listHeader: {gap: SPACE.l, paddingBottom: SPACE.s},
+  stimulusPage: {flexGrow: 1},
+  prompt: {...COLUMN, paddingHorizontal: SPACE.s},
+  stimulus: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.s, paddingVertical: SPACE.xs},
+  controls: {...COLUMN, gap: SPACE.s, padding: SPACE.s},
+});

@@ -1,0 +1,41 @@
+import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {Dialog} from 'react-native-paper';
+import {COLOR} from '../look/Palette';
+import {RADIUS, SPACE} from '../look/Spacing';
+import {PillButton} from './PillButton';
+import {TapShield} from './TapGuard';
+import {BodyText, Heading} from './Typography';
+
+/** A yes-or-no dialog. `wording` is `{title, text, yes, no}`. The Modal keeps keyboard focus inside it. */
+export function Question({wording, danger, busy, error, onYes, onNo}) {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={wording.title} onRequestClose={onNo}>
+      <Dialog visible dismissable={false} style={styles.dialog}>
+        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+          <Heading>{wording.title}</Heading>
+          <BodyText>{wording.text}</BodyText>
+          {error && (
+            <BodyText role="alert" color={COLOR.red}>
+              {error}
+            </BodyText>
+          )}
+          <PillButton
+            testID="question-yes"
+            kind={danger ? 'danger' : 'filled'}
+            label={wording.yes}
+            disabled={busy}
+            onPress={onYes}
+          />
+          <PillButton testID="question-no" kind="outlined" label={wording.no} onPress={onNo} />
+        </ScrollView>
+      </Dialog>
+      <TapShield />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {width: '92%', maxWidth: 480, alignSelf: 'center', backgroundColor: COLOR.page, borderRadius: RADIUS.panel},
+  scroll: {maxHeight: 520},
+  content: {gap: SPACE.m, padding: SPACE.l, paddingTop: 0},
+});

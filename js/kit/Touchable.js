@@ -1,0 +1,20 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {TARGET} from '../look/Spacing';
+
+/** The base of every control: big enough for a thumb, and dimmed while pressed or disabled. */
+export function Touchable({style, disabled, ...rest}) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({pressed}) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minWidth: TARGET.smallest, minHeight: TARGET.smallest, userSelect: 'none'},
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.4},
+});
