@@ -1,0 +1,18 @@
+import {countCorrect, dealLetters, LETTERS_PER_LINE, nextLine} from './AcuityRules';
+
+export const UNSEEN = '?';
+
+/** One eye's progress. `line` is null once the eye is done; `before` is the state that undo returns to. */
+export function openLine(lines, quick, random, before = null) {
+  return {lines, line: nextLine(lines, quick), letters: dealLetters(random), given: [], before};
+}
+
+export function enterLetter(progress, letter, quick, random) {
+  const given = [...progress.given, letter];
+  if (given.length < LETTERS_PER_LINE) {
+    return {...progress, given, before: progress};
+  }
+  const count = countCorrect(progress.letters, given);
+  const lines = progress.lines.map((record, line) => (line === progress.line ? count : record));
+  return openLine(lines, quick, random, progress);
+}

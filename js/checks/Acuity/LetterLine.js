@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {COLOR} from '../../look/Palette';
+import {DENOMINATORS, letterHeightMm, ROW_WIDTH_IN_LETTERS} from './AcuityRules';
+import {LETTER_UNITS, SLOAN_PATHS} from './SloanLetters';
+import {WORDING} from './Wording';
+
+// Views snap to whole pixels, so the canvas is whole-sized and only the paths carry the exact size.
+export function LetterLine({letters, denominator, pointsPerMm, width}) {
+  const size = letterHeightMm(denominator) * pointsPerMm;
+  const height = Math.ceil(2 * letterHeightMm(DENOMINATORS[0]) * pointsPerMm);
+  const left = (width - size * ROW_WIDTH_IN_LETTERS) / 2;
+  const top = Math.round((height - size) / 2);
+  return (
+    <View testID="acuity-line" role="img" accessible aria-label={WORDING.lineLabel} style={styles.chart}>
+      <Svg width={width} height={height}>
+        {letters.map((letter, place) => (
+          <Path
+            key={place}
+            d={SLOAN_PATHS[letter]}
+            fill={COLOR.stimulus}
+            transform={`translate(${left + 2 * size * place} ${top}) scale(${size / LETTER_UNITS})`}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+// The last property keeps a browser's high-contrast theme off the chart.
+const styles = StyleSheet.create({chart: {backgroundColor: COLOR.page, forcedColorAdjust: 'none'}});

@@ -1,0 +1,20 @@
+export const GRID_CELLS = 20;
+export const LAST_CELL = GRID_CELLS * GRID_CELLS - 1;
+
+export const bandOfMarks = (markedCells) => (markedCells.length > 0 ? 'distortion_reported' : 'normal');
+
+export const placeOf = (cell) => ({row: Math.floor(cell / GRID_CELLS), column: cell % GRID_CELLS});
+
+/** The cells under a stroke between two points, which are given in cell widths from the top left. */
+export function cellsAlong(from, to) {
+  // A quick finger jumps several cells between touch events.
+  const steps = Math.ceil(2 * Math.hypot(to.x - from.x, to.y - from.y));
+  return Array.from({length: steps + 1}, (_, step) => {
+    const share = steps === 0 ? 0 : step / steps;
+    return [from.y + (to.y - from.y) * share, from.x + (to.x - from.x) * share].map(Math.floor);
+  })
+    .filter((place) => place.every((index) => index >= 0 && index < GRID_CELLS))
+    .map(([row, column]) => row * GRID_CELLS + column);
+}
+
+export const withCells = (marked, cells) => [...new Set([...marked, ...cells])].sort((a, b) => a - b);

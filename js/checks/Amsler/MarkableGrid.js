@@ -1,0 +1,97 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ChoiceKey} from '../../kit/ChoiceKey';
+import {StimulusPage} from '../../kit/Page';
+import {PathFigure} from '../../kit/PathFigure';
+import {Row} from '../../kit/Row';
+import {useTapGuard} from '../../kit/TapGuard';
+import {BodyText, Heading} from '../../kit/Typography';
+import {SPACE} from '../../look/Spacing';
+import {COVER_PROMPT} from '../EyeNames';
+import {cellsAlong, GRID_CELLS, withCells} from './AmslerRules';
+import {gridFigure} from './GridFigure';
+import {WORDING} from './Wording';
+
+const PRINTED_GRID_MM = 100;
+
+export function MarkableGrid({eye, pointsPerMm, onDone}) {
+  const [marked, setMarked] = useState([]);
+  const [drawing, setDrawing] = useState(false);
+  const accepts = useTapGuard(eye);
+  const stroke = useRef(null);
+  const side = Math.floor(Math.min(PRINTED_GRID_MM * pointsPerMm, useWindowDimensions().width - 2 * SPACE.s));
+
+  // Page coordinates, because a finger that leaves the grid reports its place within some other view.
+  const pointOf = ({pageX, pageY}) => ({
+    x: ((pageX - stroke.current.left) / side) * GRID_CELLS,
+    y: ((pageY - stroke.current.top) / side) * GRID_CELLS,
+  });
+
+  function extend({nativeEvent}) {
+    const point = pointOf(nativeEvent);
+    const cells = cellsAlong(stroke.current.last ?? point, point);
+    // A stroke that starts on a mark rubs marks out.
+    const erasing = stroke.current.erasing ?? marked.includes(cells[0]);
+    stroke.current = {...stroke.current, last: point, erasing};
+    setMarked((current) => (erasing ? current.filter((cell) => !cells.includes(cell)) : withCells(current, cells)));
+  }
+
+  function begin(event) {
+    const {pageX, pageY, locationX, locationY} = event.nativeEvent;
+    stroke.current = {left: pageX - locationX, top: pageY - locationY};
+    setDrawing(true);
+    extend(event);
+    // Keeps Android's scroll view from taking the stroke.
+    return true;
+  }
+
+  const finish = () => accepts('finish') && onDone(marked);
+
+  return (
+    <StimulusPage
+      scrollEnabled={!drawing}
+      prompt={
+        <>
+          <Heading testID="amsler-eye" size="lead">
+            {COVER_PROMPT[eye]}
+          </Heading>
+          <BodyText size="small" centered soft>
+            {WORDING.hint}
+          </BodyText>
+        </>
+      }
+      controls={
+        marked.length === 0 ? (
+          <Row>
+            <ChoiceKey testID="amsler-normal" size="body" label={WORDING.normal} onPress={finish} />
+          </Row>
+        ) : (
+          <Row>
+            <ChoiceKey
+              testID="amsler-clear"
+              size="body"
+              label={WORDING.clear}
+              onPress={() => accepts('finish') && setMarked([])}
+            />
+            <ChoiceKey testID="amsler-done" size="body" label={WORDING.done} onPress={finish} />
+          </Row>
+        )
+      }
+    >
+      <View
+        testID="amsler-grid"
+        style={[styles.surface, {width: side}]}
+        onStartShouldSetResponder={() => accepts(performance.now())}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={begin}
+        onResponderMove={extend}
+        onResponderEnd={() => setDrawing(false)}
+        onResponderTerminate={() => setDrawing(false)}
+      >
+        <PathFigure figure={gridFigure(WORDING.gridLabel, marked)} maxWidth={side} />
+      </View>
+    </StimulusPage>
+  );
+}
+
+const styles = StyleSheet.create({surface: {pointerEvents: 'box-only', touchAction: 'none', userSelect: 'none'}});

@@ -1,0 +1,37 @@
+export const WORDING = {
+  title: 'Amsler grid',
+  blurb: 'Look for wavy lines',
+
+  setUp: 'Hold the phone 30 cm away',
+  setUpPointers: [
+    ['ruler', 'That is 12 inches, the long side of a sheet of printer paper.'],
+    ['glasses', 'Wear your reading glasses if you use them.'],
+    ['target', 'Keep looking at the centre dot. Tap or drag over any part that looks wavy, blurred or missing.'],
+  ],
+  next: 'Next',
+  hint: 'Look at the dot. Mark what is wavy or missing.',
+  gridLabel: 'A grid of 20 by 20 cells with a centre dot',
+  normal: 'Looks normal',
+  clear: 'Clear',
+  done: 'Done',
+
+  marks: (count) => (count === 0 ? 'no marks' : `${count} ${count === 1 ? 'cell' : 'cells'} marked`),
+  conditions: '20 × 20 grid at 30 cm, drawn as the person saw it',
+  notTested: 'not tested',
+  verdicts: {
+    normal: {
+      tone: 'good',
+      band: 'No distortion reported',
+      meaning: 'The lines looked straight and whole. A normal grid doesn’t rule out disease.',
+      advice: 'Keep up your regular eye exams, and look again if straight lines ever seem bent.',
+    },
+    distortion_reported: {
+      tone: 'alert',
+      band: 'Distortion reported',
+      meaning: 'Wavy or missing lines can come from the macula, the centre of the retina.',
+      advice: 'See an eye-care professional soon: today if it is new.',
+    },
+  },
+  limits:
+    'It covers only the very centre of your sight, less on a phone than a printed grid does, and often misses early disease.',
+};

@@ -1,0 +1,34 @@
+import {FEWEST_ANSWERS, ITEM_COUNT} from './DryEyeRules';
+
+const SEE_SOMEONE = 'Book an eye exam: dry eye has several causes, and most can be treated.';
+
+export const WORDING = {
+  title: 'Dry eye',
+  fullTitle: 'Dry-eye questionnaire, based on the OSDI',
+  blurb: 'Answer 12 questions',
+
+  intro: (isChild) =>
+    isChild
+      ? 'Twelve questions based on the OSDI. Ask your child each one in words they know.'
+      : 'Twelve questions based on the OSDI.',
+  frequencies: ['Never', 'Sometimes', 'Half the time', 'Mostly', 'Always'],
+  notApplicable: 'Not applicable',
+  submit: 'See my score',
+  unanswered: (numbers) => `Still to answer: ${numbers.length === 1 ? 'question' : 'questions'} ${numbers.join(', ')}.`,
+  tooFew: `A score needs at least ${FEWEST_ANSWERS} answers, so only ${ITEM_COUNT - FEWEST_ANSWERS} can be “not applicable”.`,
+
+  scoreLabel: 'Score out of 100',
+  meaning: 'Under 13 is normal, 13 to 22 mild, 23 to 32 moderate, and 33 or more severe.',
+  verdicts: {
+    normal: {tone: 'good', band: 'Normal', advice: 'Nothing to do. Ask again if your eyes start to bother you.'},
+    mild: {
+      tone: 'caution',
+      band: 'Mild symptoms',
+      advice: 'Take screen breaks and try lubricating drops. If it lasts a few weeks, book an eye exam.',
+    },
+    moderate: {tone: 'caution', band: 'Moderate symptoms', advice: SEE_SOMEONE},
+    severe: {tone: 'alert', band: 'Severe symptoms', advice: SEE_SOMEONE},
+  },
+  limits:
+    'It measures how your eyes feel, not your tears or the cause. The questions are our own wording, not the validated OSDI.',
+};

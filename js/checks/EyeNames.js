@@ -1,0 +1,7 @@
+export const EYES = ['right', 'left'];
+
+export const EYE_NAME = {right: 'Right eye', left: 'Left eye'};
+
+export const COVER_PROMPT = {right: 'Right eye, cover your left', left: 'Left eye, cover your right'};
+
+export const OTHER_EYE_ADVICE = 'Test the other eye too: a good eye can hide a weak one.';

@@ -1,0 +1,17 @@
+export const WORDING = {
+  title: 'Eye scan',
+  fullTitle: 'AI eye scan',
+  failed: 'Scan failed',
+  observations: 'What the AI saw',
+  meaning: 'This was written by an AI model from one photo. It is for information only, and can be wrong.',
+  verdicts: {
+    routine: {
+      tone: 'plain',
+      band: 'Urgency: routine',
+      advice: 'This is not an all-clear. See an eye-care professional for regular exams, and sooner for any symptom.',
+    },
+    soon: {tone: 'caution', band: 'Urgency: soon', advice: 'See an eye-care professional in the next few days.'},
+    urgent: {tone: 'alert', band: 'Urgency: urgent', advice: 'See an eye-care professional today.'},
+  },
+  limits: 'A photo shows only the outside of the eye. It cannot show the retina, the optic nerve or eye pressure.',
+};
