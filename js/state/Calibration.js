@@ -1,0 +1,11 @@
+import {appState, useAppStore} from './AppStore';
+import {screenOf} from './CalibrationRules';
+import {PART} from './vault/PartLayout';
+
+export const useCalibration = () => useAppStore((state) => state.parts[PART.calibration]);
+
+/** `unadjusted` marks a card that was saved at our starting guess. */
+export function saveCalibration({pxPerMm, display, unadjusted}) {
+  const calibration = {pxPerMm, screen: screenOf(display), unadjusted, updatedAt: new Date().toISOString()};
+  return appState().change(PART.calibration, () => calibration);
+}

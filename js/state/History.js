@@ -1,0 +1,62 @@
+import {useEffect, useMemo} from 'react';
+import uuid from 'react-native-uuid';
+import {useShallow} from 'zustand/react/shallow';
+import {removeImages} from '../device/ImageStore';
+import {appState, useAppStore} from './AppStore';
+import {walkHistory} from './HistoryRules';
+import {PART} from './vault/PartLayout';
+
+/** A profile's sessions, newest first, loaded only as far as the query needs. Keep its values stable. */
+export function useSessions({profileId, types, since, isEnough}) {
+  const vault = useAppStore(useShallow(({folders, stored, parts}) => ({folders, stored, parts})));
+  const {sessions, missing} = useMemo(
+    () => walkHistory(vault, {profileId, types, since, isEnough}),
+    [vault, profileId, types, since, isEnough],
+  );
+  const wanted = missing.join(' ');
+  useEffect(() => {
+    if (wanted) {
+      appState().load(wanted.split(' '));
+    }
+  }, [wanted]);
+  return {sessions, complete: !wanted};
+}
+
+export async function fetchSessions(query) {
+  const {sessions, missing} = walkHistory(appState(), query);
+  if (missing.length === 0) {
+    return sessions;
+  }
+  await appState().load(missing);
+  return fetchSessions(query);
+}
+
+export const hasAny = (sessions) => sessions.length > 0;
+
+export const newSession = (fields) => ({id: uuid.v4(), quick: false, takenAt: new Date().toISOString(), ...fields});
+
+export const imageFolderOf = ({profileId, id}) => `${profileId}/${id}`;
+
+const without = (id, sessions = []) => sessions.filter((session) => session.id !== id);
+
+export const saveSession = (session) =>
+  appState().change(PART.results(session), (sessions) => [...without(session.id, sessions), session]);
+
+/** Does nothing once the session has been deleted. */
+export const replaceSession = (session) =>
+  appState().change(PART.results(session), (sessions) =>
+    sessions?.map((other) => (other.id === session.id ? session : other)),
+  );
+
+export const unlistSession = (session) =>
+  appState().change(PART.results(session), (sessions) => {
+    const rest = without(session.id, sessions);
+    return rest.length > 0 ? rest : undefined;
+  });
+
+export async function deleteSession(session) {
+  if (session.result.thumbnailPath) {
+    await removeImages(imageFolderOf(session));
+  }
+  unlistSession(session);
+}

@@ -1,0 +1,39 @@
+import {createLocalBilling} from '../services/LocalBilling';
+import {accessFor} from './AccessRules';
+import {appState, useAppStore} from './AppStore';
+import {profilesOf, useProfiles} from './People';
+import {PART} from './vault/PartLayout';
+
+export const billing = createLocalBilling({
+  read: () => appState().parts[PART.billing],
+  write: (ledger) => appState().change(PART.billing, () => ledger),
+  now: () => Date.now(),
+});
+
+const entitlementOf = (state) => state.parts[PART.entitlement];
+
+export const useEntitlement = () => useAppStore(entitlementOf);
+
+export const currentEntitlement = () => entitlementOf(appState());
+
+export const useAccess = () => accessFor(useEntitlement(), useProfiles(), Date.now());
+
+/** For the moment of a tap: a subscription can lapse while a screen is open. */
+export const currentAccess = () => accessFor(currentEntitlement(), profilesOf(appState()), Date.now());
+
+function remember(entitlement) {
+  const known = currentEntitlement() ?? {isPro: false, plan: 'none', expiresAt: null};
+  if (Object.keys(entitlement).some((field) => entitlement[field] !== known[field])) {
+    const checked = {...entitlement, checkedAt: new Date().toISOString()};
+    appState().change(PART.entitlement, () => checked);
+  }
+  return entitlement;
+}
+
+export const refreshEntitlement = () => billing.getEntitlement().then(remember);
+
+export const purchasePlan = (plan) => billing.purchase(plan).then(remember);
+
+export const restorePurchases = () => billing.restore().then(remember);
+
+export const endSubscription = () => billing.cancel().then(remember);

@@ -1,0 +1,112 @@
+import {create} from 'zustand';
+import {ownerOf, ownersOf, PART, profileFolder} from './PartLayout';
+import {partOfSlot, readParts, rewritePart} from './PartStorage';
+import {CLOSED_VAULT, foldersOf, shownParts, withKey, withReadings} from './VaultRules';
+
+const SLOW_SAVE_MS = 4000;
+const ALWAYS_LOADED = [PART.settings, PART.calibration, PART.entitlement, PART.billing];
+
+/**
+ * The zustand store of everything kept on the device. It stands in for zustand's `persist`, which writes the
+ * whole state at once and so overwrites history after a failed read. Here a change is a function of one part:
+ * it shows at once, and is applied again to a fresh read of that part when its turn to be written comes.
+ * A write can fail after it has landed, so applying a change twice must be harmless.
+ */
+export function createVault(storage, otherTabs) {
+  return create((set, get) => {
+    let lastTurn = Promise.resolve();
+
+    function inTurn(work) {
+      const turn = lastTurn.then(() => otherTabs.lockOut(work));
+      lastTurn = turn.catch(() => {});
+      return turn;
+    }
+
+    const publish = (patch) => set((state) => ({...patch, parts: shownParts({...state, ...patch})}));
+
+    async function readAgain() {
+      const keys = (await storage.getAllKeys()).map(partOfSlot);
+      const wanted = [...ALWAYS_LOADED, ...ownersOf(keys).map(PART.details), ...Object.keys(get().stored)];
+      const readings = await readParts(storage, [...new Set(wanted)]);
+      const folders = foldersOf([...keys, ...get().unsaved.map((job) => job.key)]);
+      publish({status: 'ready', folders, ...withReadings(CLOSED_VAULT, readings)});
+    }
+
+    async function isOrphan({key, createsOwner}) {
+      const owner = ownerOf(key);
+      if (!owner || createsOwner || (await storage.getItem(PART.details(owner))) !== null) {
+        return false;
+      }
+      return !(await storage.getAllKeys()).some((other) => ownerOf(other) === owner);
+    }
+
+    async function write(job) {
+      const others = () => get().unsaved.filter((other) => other !== job);
+      if (await isOrphan(job)) {
+        // Another tab deleted the profile.
+        publish({unsaved: others()});
+        await readAgain();
+        return;
+      }
+      const reading = await rewritePart(storage, job.key, job.change);
+      publish({unsaved: others(), ...withReadings(get(), [reading])});
+      otherTabs.announceChange();
+    }
+
+    async function writeUnsaved() {
+      const failed = [];
+      const mustFollow = (job, earlier) =>
+        job.key === earlier.key || (earlier.createsOwner && ownerOf(job.key) === ownerOf(earlier.key));
+      for (const job of get().unsaved) {
+        if (!failed.some((earlier) => mustFollow(job, earlier))) {
+          await write(job).catch(() => failed.push(job));
+        }
+      }
+      set({saveTrouble: failed.length > 0 ? 'failed' : null});
+    }
+
+    async function save() {
+      const slow = setTimeout(() => set({saveTrouble: 'slow'}), SLOW_SAVE_MS);
+      await inTurn(writeUnsaved).catch(() => set({saveTrouble: 'failed'}));
+      clearTimeout(slow);
+    }
+
+    return {
+      ...CLOSED_VAULT,
+      save,
+
+      /** Loads, or loads again. Only a first load can leave the vault `failed`. */
+      open: () => inTurn(readAgain).catch(() => set(({status}) => ({status: status === 'ready' ? status : 'failed'}))),
+
+      load: (keys) =>
+        inTurn(async () => {
+          const missing = keys.filter((key) => !(key in get().stored));
+          if (missing.length > 0) {
+            const readings = await readParts(storage, missing);
+            publish(withReadings(get(), readings));
+          }
+        }),
+
+      /** Resolves once the write has been tried. A change to a profile that is gone is dropped. */
+      async change(key, change, {createsOwner = false} = {}) {
+        const {status, folders, unsaved} = get();
+        const owner = ownerOf(key);
+        if (status === 'ready' && (!owner || createsOwner || ownersOf(Object.keys(folders)).includes(owner))) {
+          publish({folders: withKey(folders, key), unsaved: [...unsaved, {key, change, createsOwner}]});
+          await save();
+        }
+      },
+
+      /** Removes a profile's parts, or with no id every part, unreadable ones too. It rejects if storage fails. */
+      remove: (profileId) =>
+        inTurn(async () => {
+          const isDoomed = (key) => !profileId || key.startsWith(profileFolder(profileId));
+          await storage.removeMany((await storage.getAllKeys()).filter(isDoomed));
+          const unsaved = get().unsaved.filter((job) => !isDoomed(job.key));
+          set({unsaved, saveTrouble: unsaved.length > 0 ? get().saveTrouble : null});
+          await readAgain();
+          otherTabs.announceChange();
+        }),
+    };
+  });
+}
