@@ -1,0 +1,5 @@
+import {CardMatcher} from './CardMatcher';
+
+export function RecalibrateScreen({navigation}) {
+  return <CardMatcher onBack={navigation.goBack} onSaved={navigation.goBack} />;
+}

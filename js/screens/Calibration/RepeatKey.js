@@ -1,0 +1,27 @@
+import {useEffect, useState} from 'react';
+import {IconKey} from '../../kit/IconKey';
+
+const HOLD_MS = 350;
+const REPEAT_MS = 40;
+
+/** Calls `onStep` once for a tap, and over and over while held. Keep `onStep` stable. */
+export function RepeatKey({onStep, ...rest}) {
+  const [held, setHeld] = useState(false);
+  useEffect(() => {
+    if (!held) {
+      return undefined;
+    }
+    const timer = setInterval(onStep, REPEAT_MS);
+    return () => clearInterval(timer);
+  }, [held, onStep]);
+  return (
+    <IconKey
+      outlined
+      delayLongPress={HOLD_MS}
+      onPress={onStep}
+      onLongPress={() => setHeld(true)}
+      onPressOut={() => setHeld(false)}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import {LONGEST_MESSAGE} from '../../services/AiReplyRules';
+
+export const WORDING = {
+  title: 'Coach',
+  intro:
+    'An AI model answers with your recent results in mind. It can be wrong, and gives no diagnosis: consult an eye-care professional.',
+  speakers: {user: 'You', assistant: 'AI coach'},
+  earlier: 'Show earlier messages',
+  input: 'Your question',
+  send: 'Send',
+  tooLong: (length) => `That is ${length} characters. Shorten it to ${LONGEST_MESSAGE} or fewer.`,
+  pending: 'Waiting for the answer…',
+  failures: {daily_limit: 'You have reached the limit of 50 messages a day. Try again tomorrow.'},
+  retry: 'Retry',
+  whatLeaves:
+    'Your question, your last 10 messages and summaries of your last 20 results go through the Eye Test relay to an AI model. The relay also gets your plan and a random install number. No name is sent, unless you type one.',
+  leave: {title: 'Leave without sending?', text: 'What you typed will be lost.', yes: 'Leave', no: 'Keep typing'},
+  clear: {
+    button: 'Clear this conversation',
+    title: 'Clear this conversation?',
+    text: 'Your results are kept. This can’t be undone.',
+    yes: 'Clear',
+    no: 'Keep',
+  },
+};

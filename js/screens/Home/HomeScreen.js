@@ -1,0 +1,80 @@
+import {useIsFocused} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {CHECKS} from '../../checks/CheckCatalog';
+import {MenuBand} from '../../kit/MenuBand';
+import {Note} from '../../kit/Note';
+import {Page} from '../../kit/Page';
+import {PillButton} from '../../kit/PillButton';
+import {Row} from '../../kit/Row';
+import {TapShield} from '../../kit/TapGuard';
+import {BodyText} from '../../kit/Typography';
+import {SPACE} from '../../look/Spacing';
+import {useCalibration} from '../../state/Calibration';
+import {currentTraits, useActiveProfile} from '../../state/People';
+import {bestSuitedFirst} from '../../state/PersonRules';
+import {useAccess} from '../../state/Subscription';
+import {CarePanel} from '../Care/CarePanel';
+import {SafeFrame} from '../shared/ScreenFrame';
+import {StorageNotice} from '../shared/StorageNotice';
+import {isPaid, useGate} from '../shared/useGate';
+import {CheckTile} from './CheckTile';
+import {HomeHeader} from './HomeHeader';
+import {WORDING} from './Wording';
+
+const QUICK_TYPES = CHECKS.filter((check) => check.inQuickCheck).map((check) => check.type);
+
+export function HomeScreen({navigation}) {
+  const focused = useIsFocused();
+  const profile = useActiveProfile();
+  const calibration = useCalibration();
+  const usable = useAccess().canUse(profile.id);
+  const traits = currentTraits(profile);
+  const open = useGate();
+  const goTo = (route) => () => navigation.navigate(route);
+  const start = (types, quick) => open((access) => access.canUse(profile.id), 'check', {types, profile, quick});
+
+  const menu = [
+    ['trends', 'chart-line', goTo('trends')],
+    ['scan', 'camera-outline', () => open(isPaid, 'scan', {profile})],
+    ['coach', 'message-text-outline', () => open(isPaid, 'coach', {profile})],
+    ['settings', 'cog-outline', goTo('settings')],
+  ].map(([name, icon, onPress]) => ({testID: `home-open-${name}`, label: WORDING[name], icon, onPress}));
+
+  return (
+    <SafeFrame toBottomEdge>
+      {focused && <StorageNotice />}
+      <Page>
+        <HomeHeader name={profile.name} onSwitch={goTo('profiles')} />
+        {!usable && <Note testID="home-read-only" text={WORDING.readOnly} />}
+        <PillButton
+          testID="home-open-quick"
+          icon="timer-outline"
+          label={WORDING.quick}
+          onPress={() => start(QUICK_TYPES, true)}
+        />
+        <BodyText size="small" centered soft style={styles.underButton}>
+          {WORDING.quickBlurb}
+        </BodyText>
+        {calibration?.unadjusted && (
+          <Note testID="home-unadjusted" tone="caution" text={WORDING.unadjusted}>
+            <PillButton kind="outlined" label={WORDING.recalibrate} onPress={goTo('recalibrate')} />
+          </Note>
+        )}
+        <Row wrap style={styles.tiles}>
+          {bestSuitedFirst(CHECKS, traits, profile.concerns).map((check) => (
+            <CheckTile key={check.type} check={check} profileId={profile.id} onPress={() => start([check.type])} />
+          ))}
+        </Row>
+        <Note testID="home-urgent" tone="alert" {...WORDING.urgent} />
+        <CarePanel traits={traits} onLookAway={goTo('lookAway')} />
+      </Page>
+      <MenuBand items={menu} />
+      {focused && <TapShield />}
+    </SafeFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  underButton: {marginTop: -SPACE.s},
+  tiles: {gap: SPACE.m},
+});

@@ -1,0 +1,73 @@
+import {scanKind} from '../../checks/Scan';
+import {WORDING as KIND} from '../../checks/Scan/Wording';
+import {DestructiveButton} from '../../kit/DestructiveButton';
+import {Note} from '../../kit/Note';
+import {Page} from '../../kit/Page';
+import {Panel} from '../../kit/Panel';
+import {PillButton} from '../../kit/PillButton';
+import {Row, SHARE_ROW} from '../../kit/Row';
+import {BodyText, Heading} from '../../kit/Typography';
+import {deleteSession} from '../../state/History';
+import {usePendingIds} from '../../state/RelayCalls';
+import {retryScan, useScan} from '../../state/Scans';
+import {WORDING as RESULT} from '../Result/Wording';
+import {DisclaimerText} from '../shared/DisclaimerText';
+import {Explanation, VerdictNote} from '../shared/Findings';
+import {useSendPermit} from '../shared/useSendPermit';
+import {relayFailureText} from '../shared/Wording';
+import {StoredPhoto} from './StoredPhoto';
+import {WORDING} from './Wording';
+
+function Answer({result}) {
+  const verdict = scanKind.judge(result);
+  return (
+    <>
+      <VerdictNote verdict={verdict} />
+      {result.observations.length > 0 && (
+        <Panel testID="scan-observations" title={KIND.observations}>
+          {result.observations.map((observation, place) => (
+            <BodyText key={place}>{observation}</BodyText>
+          ))}
+        </Panel>
+      )}
+      <Explanation verdict={verdict} limits={scanKind.limits} />
+    </>
+  );
+}
+
+function Failure({scan}) {
+  const {permit, question} = useSendPermit('agreedToScan', WORDING.whatLeaves);
+  const text = relayFailureText(scan.result.errorCode, WORDING.failures);
+  return (
+    <Note testID="scan-failed" role="alert" tone="caution" title={KIND.failed} text={text}>
+      <PillButton testID="scan-retry" label={WORDING.retry} onPress={() => permit(() => retryScan(scan))} />
+      {question}
+    </Note>
+  );
+}
+
+/** A scan that has been sent: pending, answered or failed. */
+export function ScanCard({scan: asOpened, onClose}) {
+  const scan = useScan(asOpened) ?? asOpened;
+  const pending = usePendingIds().includes(scan.id);
+  const outcome = scan.result.status === 'done' ? <Answer result={scan.result} /> : <Failure scan={scan} />;
+  const footer = (
+    <Row wrap>
+      <DestructiveButton
+        testID="scan-delete"
+        wording={RESULT.remove}
+        style={SHARE_ROW}
+        onConfirm={() => deleteSession(scan).then(onClose)}
+      />
+      <PillButton testID="scan-save" label={WORDING.save} style={SHARE_ROW} onPress={() => onClose()} />
+    </Row>
+  );
+  return (
+    <Page footer={footer}>
+      <Heading>{scanKind.summarize(scan.result)}</Heading>
+      <StoredPhoto path={scan.result.thumbnailPath} />
+      {pending ? <Note testID="scan-pending" role="status" text={WORDING.pending} /> : outcome}
+      <DisclaimerText />
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+export const WORDING = {
+  title: 'Eye scan',
+  pointers: [
+    ['white-balance-sunny', 'Photograph one open eye, close up, sharp and in good light.'],
+    ['robot-outline', 'An AI model describes what it sees. That is information, not a diagnosis.'],
+  ],
+  eye: 'Which eye?',
+  camera: 'Take a photo',
+  library: 'Choose a photo',
+  crop: 'Move and zoom until only the eye is in the frame.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  useCrop: 'Use this',
+  cancel: 'Cancel',
+  photoFaults: {
+    camera_denied: 'The camera is not allowed. Allow it in your settings, or choose a photo instead.',
+    camera_unavailable: 'This device has no camera we can use. Choose a photo instead.',
+    not_an_image: 'That file is not a picture this device can open. Choose a JPEG or PNG photo.',
+  },
+  photoFailed: 'The photo could not be prepared. Check that the device has free space, and try again.',
+
+  draft: (eyeName) => `${eyeName}: ready to send`,
+  photo: 'Your eye photo',
+  send: 'Send for analysis',
+  discard: 'Discard photo',
+  draftKept: 'Your photo is kept here as a draft.',
+  whatLeaves:
+    'This one cropped photo, which eye it is, your plan and a random install number go to the Eye Test relay, which passes the photo and the eye to an AI model. No name, location or result is sent.',
+
+  pending: 'Waiting for the AI’s answer…',
+  failures: {
+    daily_limit: 'You have used today’s 10 scans. Try again tomorrow.',
+    model_refused: 'The AI could not judge this photo. Try a sharper one that shows one open eye.',
+    frame_lost: 'The photo is no longer on this device. Delete this scan and take a new one.',
+  },
+  retry: 'Retry',
+  save: 'Save',
+};

@@ -1,0 +1,56 @@
+import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useState} from 'react';
+import {useSystemBack} from '../device/SystemBack';
+import {COLOR} from '../look/Palette';
+import {RecalibrateScreen} from './Calibration/RecalibrateScreen';
+import {LookAwayScreen} from './Care/LookAwayScreen';
+import {CheckScreen} from './Check/CheckScreen';
+import {CoachScreen} from './Coach/CoachScreen';
+import {HomeScreen} from './Home/HomeScreen';
+import {PaywallScreen} from './Paywall/PaywallScreen';
+import {PersonScreen} from './People/PersonScreen';
+import {ProfilesScreen} from './People/ProfilesScreen';
+import {ReportScreen} from './Report/ReportScreen';
+import {ResultScreen} from './Result/ResultScreen';
+import {ScanResultScreen} from './Scan/ScanResultScreen';
+import {ScanScreen} from './Scan/ScanScreen';
+import {SettingsScreen} from './Settings/SettingsScreen';
+import {TrendsScreen} from './Trends/TrendsScreen';
+
+const Stack = createStackNavigator();
+const THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: COLOR.page}};
+const OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+// A swipe from the edge is too like marking the grid or dragging the card.
+const NO_SWIPE = {gestureEnabled: false};
+
+export function ScreenStack() {
+  const container = useNavigationContainerRef();
+  const [awayFromHome, setAwayFromHome] = useState(false);
+  useSystemBack(awayFromHome && container.goBack);
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={THEME}
+      documentTitle={{enabled: false}}
+      onStateChange={({index}) => setAwayFromHome(index > 0)}
+    >
+      <Stack.Navigator screenOptions={OPTIONS}>
+        <Stack.Screen name="home" component={HomeScreen} />
+        <Stack.Screen name="check" component={CheckScreen} options={NO_SWIPE} />
+        <Stack.Screen name="result" component={ResultScreen} />
+        <Stack.Screen name="trends" component={TrendsScreen} />
+        <Stack.Screen name="lookAway" component={LookAwayScreen} />
+        <Stack.Screen name="scan" component={ScanScreen} />
+        <Stack.Screen name="scanResult" component={ScanResultScreen} />
+        <Stack.Screen name="coach" component={CoachScreen} />
+        <Stack.Screen name="report" component={ReportScreen} />
+        <Stack.Screen name="profiles" component={ProfilesScreen} />
+        <Stack.Screen name="person" component={PersonScreen} />
+        <Stack.Screen name="paywall" component={PaywallScreen} />
+        <Stack.Screen name="settings" component={SettingsScreen} />
+        <Stack.Screen name="recalibrate" component={RecalibrateScreen} options={NO_SWIPE} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

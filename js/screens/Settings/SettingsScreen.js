@@ -1,0 +1,75 @@
+import {ChoiceGroup} from '../../kit/ChoiceGroup';
+import {DestructiveButton} from '../../kit/DestructiveButton';
+import {Page} from '../../kit/Page';
+import {Panel} from '../../kit/Panel';
+import {PillButton} from '../../kit/PillButton';
+import {BodyText} from '../../kit/Typography';
+import {useCalibration} from '../../state/Calibration';
+import {BREAK_INTERVALS} from '../../state/CareRules';
+import {eraseEverything} from '../../state/Erasure';
+import {changeSettings, useSetting} from '../../state/Preferences';
+import {endSubscription, useAccess, useEntitlement} from '../../state/Subscription';
+import {ReminderToggle} from '../Care/ReminderToggle';
+import {WORDING as PAYWALL} from '../Paywall/Wording';
+import {ScreenFrame} from '../shared/ScreenFrame';
+import {isPaid, useGate} from '../shared/useGate';
+import {DISCLAIMER} from '../shared/Wording';
+import {WORDING} from './Wording';
+
+const INTERVALS = BREAK_INTERVALS.map((minutes) => [minutes, minutes]);
+
+export function SettingsScreen({navigation}) {
+  const calibration = useCalibration();
+  const interval = useSetting('reminderIntervalMin');
+  const entitlement = useEntitlement();
+  const {paid} = useAccess();
+  const open = useGate();
+  return (
+    <ScreenFrame title={WORDING.title} onBack={navigation.goBack}>
+      <Page>
+        <Panel title={WORDING.calibration}>
+          <BodyText testID="settings-calibration">{WORDING.calibrated(calibration)}</BodyText>
+          <PillButton
+            testID="settings-recalibrate"
+            kind="outlined"
+            label={WORDING.recalibrate}
+            onPress={() => navigation.navigate('recalibrate')}
+          />
+        </Panel>
+        <Panel title={WORDING.reminders}>
+          <ReminderToggle testID="settings-reminder" />
+          <ChoiceGroup
+            testID="settings-interval"
+            label={WORDING.interval}
+            options={INTERVALS}
+            value={interval}
+            onChange={(reminderIntervalMin) => changeSettings({reminderIntervalMin})}
+          />
+        </Panel>
+        <Panel title={WORDING.subscription}>
+          <BodyText testID="settings-subscription">{PAYWALL.status(entitlement, paid)}</BodyText>
+          <PillButton
+            testID="settings-plans"
+            kind="outlined"
+            label={WORDING.plans}
+            onPress={() => navigation.navigate('paywall')}
+          />
+          {paid && <DestructiveButton testID="settings-end" wording={WORDING.end} onConfirm={endSubscription} />}
+        </Panel>
+        <Panel title={WORDING.data}>
+          <BodyText>{WORDING.dataText}</BodyText>
+          <PillButton
+            testID="settings-report"
+            kind="outlined"
+            label={WORDING.report}
+            onPress={() => open(isPaid, 'report')}
+          />
+          <DestructiveButton testID="settings-erase" wording={WORDING.erase} onConfirm={eraseEverything} />
+        </Panel>
+        <Panel title={WORDING.disclaimer}>
+          <BodyText>{DISCLAIMER}</BodyText>
+        </Panel>
+      </Page>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,33 @@
+import {dayText} from '../../kit/Dates';
+
+export const WORDING = {
+  title: 'Settings',
+  calibration: 'Calibration',
+  calibrated: (calibration) =>
+    calibration
+      ? `${calibration.pxPerMm.toFixed(2)} pixels a millimetre, set ${dayText(calibration.updatedAt)}.`
+      : 'Not calibrated yet.',
+  recalibrate: 'Match a card again',
+  reminders: 'Reminders',
+  interval: 'Minutes between breaks',
+  subscription: 'Subscription',
+  plans: 'See plans or restore',
+  end: {
+    button: 'End subscription',
+    title: 'End the subscription now?',
+    text: 'Scan, coach and reports lock, and extra profiles become read-only. Nothing is deleted.',
+    yes: 'End it',
+    no: 'Keep',
+  },
+  data: 'Your data',
+  dataText: 'Everything is kept on this device only, with no backup.',
+  report: 'PDF report',
+  erase: {
+    button: 'Erase all data',
+    title: 'Erase everything?',
+    text: 'All profiles, results, photos, messages, reminders, the calibration and the subscription go. This can’t be undone.',
+    yes: 'Erase',
+    no: 'Keep',
+  },
+  disclaimer: 'Disclaimer',
+};

@@ -1,0 +1,43 @@
+import {memo, useMemo} from 'react';
+import {Panel} from '../../kit/Panel';
+import {TrendPlot} from '../../kit/TrendPlot';
+import {BodyText} from '../../kit/Typography';
+import {useSessions} from '../../state/History';
+import {WORDING} from './Wording';
+
+function pointsOf(sessions, pointOf) {
+  const points = [];
+  for (const {takenAt, result} of sessions) {
+    const point = pointOf(result);
+    if (point) {
+      points.push({time: Date.parse(takenAt), value: point.value, mark: point.mark});
+    }
+  }
+  return points.reverse();
+}
+
+export const CheckTrend = memo(function TrendOfCheck({check, profileId, since}) {
+  const {type, title, trend} = check;
+  const types = useMemo(() => [type], [type]);
+  const {sessions, complete} = useSessions({profileId, types, since});
+  // A chart of half the period would mislead, so it waits for all of it.
+  if (!complete || sessions.length === 0) {
+    return null;
+  }
+  return (
+    <Panel title={title}>
+      <TrendPlot
+        testID={`trend-${type}`}
+        label={WORDING.chart(title, sessions.length)}
+        series={trend.series.map(({label, pointOf}) => ({label, points: pointsOf(sessions, pointOf)}))}
+        domain={trend.domain}
+        ticks={trend.ticks}
+      />
+      {trend.note && (
+        <BodyText size="small" soft>
+          {trend.note}
+        </BodyText>
+      )}
+    </Panel>
+  );
+});

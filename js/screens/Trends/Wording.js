@@ -1,0 +1,13 @@
+export const WORDING = {
+  title: 'Trends',
+  none: 'No tests yet',
+  noneHint: 'Take a test from Home, and it will show here.',
+  noneInRange: 'No tests in this period',
+  noneInRangeHint: 'Choose a longer period to see older ones.',
+  chart: (title, count) =>
+    `Chart of ${title} over ${count} ${count === 1 ? 'test' : 'tests'}. The history below lists each.`,
+  history: 'History',
+  quick: 'quick',
+  report: 'PDF report',
+  remove: (title, when) => `Delete ${title} of ${when}`,
+};

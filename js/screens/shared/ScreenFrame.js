@@ -1,0 +1,59 @@
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconKey} from '../../kit/IconKey';
+import {BodyText, Heading} from '../../kit/Typography';
+import {useLargeText} from '../../kit/useLargeText';
+import {COLOR} from '../../look/Palette';
+import {COLUMN, SPACE, TARGET} from '../../look/Spacing';
+import {StorageNotice} from './StorageNotice';
+import {WORDING} from './Wording';
+
+export function TitleBar({title, subtitle, onBack, backIcon = 'arrow-left', backLabel = WORDING.back}) {
+  const large = useLargeText();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.corner}>
+        {onBack && <IconKey testID="go-back" icon={backIcon} label={backLabel} onPress={() => onBack()} />}
+      </View>
+      <View style={styles.titles}>
+        <Heading level={1} size={large ? 'small' : 'lead'}>
+          {title}
+        </Heading>
+        {subtitle && (
+          <BodyText testID="screen-subtitle" size="small" centered soft maxFontSizeMultiplier={2}>
+            {subtitle}
+          </BodyText>
+        )}
+      </View>
+      {!large && <View style={styles.corner} />}
+    </View>
+  );
+}
+
+/** Keeps its children clear of the system bars and the keyboard. With `toBottomEdge`, the last child does that itself. */
+export function SafeFrame({toBottomEdge, children}) {
+  const {top, bottom, left, right} = useSafeAreaInsets();
+  const insets = {paddingTop: top, paddingBottom: toBottomEdge ? 0 : bottom, paddingLeft: left, paddingRight: right};
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.screen, insets]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function ScreenFrame({children, ...bar}) {
+  return (
+    <SafeFrame>
+      <TitleBar {...bar} />
+      <StorageNotice />
+      {children}
+    </SafeFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: COLOR.page},
+  bar: {...COLUMN, minHeight: TARGET.roomy, flexDirection: 'row', alignItems: 'center', padding: SPACE.xs},
+  corner: {width: TARGET.smallest},
+  titles: {flex: 1},
+});

@@ -1,0 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
+import {currentAccess} from '../../state/Subscription';
+
+/** Returns `open(isAllowed, route, params)`, which goes by way of the paywall when `isAllowed(access)` says no. */
+export function useGate() {
+  const navigation = useNavigation();
+  return (isAllowed, ...destination) =>
+    isAllowed(currentAccess()) ? navigation.navigate(...destination) : navigation.navigate('paywall', {destination});
+}
+
+export const isPaid = (access) => access.paid;

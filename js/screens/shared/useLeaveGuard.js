@@ -1,0 +1,17 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {Question} from '../../kit/Question';
+
+/** While `guarded`, going back asks first; moving on with `replace` or `popTo` does not. Render what it returns. */
+export function useLeaveGuard(guarded, wording) {
+  const navigation = useNavigation();
+  const [blocked, setBlocked] = useState(null);
+  usePreventRemove(guarded, ({data: {action}}) =>
+    action.type === 'GO_BACK' || action.type === 'POP' ? setBlocked(action) : navigation.dispatch(action),
+  );
+  return (
+    blocked && (
+      <Question wording={wording} danger onYes={() => navigation.dispatch(blocked)} onNo={() => setBlocked(null)} />
+    )
+  );
+}
