@@ -1,10 +1,17 @@
-import {useState} from 'react';
+import {use, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACE} from '../look/Spacing';
+import {PageScroller} from './Page';
 import {PillButton} from './PillButton';
 
+/** Shows its children on request, and scrolls them into view. Place it directly in a Page. */
 export function Disclosure({label, testID, children}) {
   const [open, setOpen] = useState(false);
+  const scroller = use(PageScroller);
+  const scrollHere = ({nativeEvent}) => scroller.current.scrollTo({y: nativeEvent.layout.y - SPACE.s});
   return (
     <>
+      {open && <View style={styles.anchor} onLayout={scrollHere} />}
       <PillButton
         testID={testID}
         kind="outlined"
@@ -17,3 +24,5 @@ export function Disclosure({label, testID, children}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({anchor: {height: 1, marginBottom: -SPACE.l - 1}});

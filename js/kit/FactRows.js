@@ -4,9 +4,9 @@ import {SPACE} from '../look/Spacing';
 import {BodyText} from './Typography';
 
 /** A small table from `[label, value]` pairs. */
-export function FactRows({rows}) {
+export function FactRows({rows, testID}) {
   return (
-    <View>
+    <View testID={testID}>
       {rows.map(([label, value]) => (
         <View key={label} style={styles.row}>
           <BodyText soft>{label}</BodyText>

@@ -32,6 +32,6 @@ export function LabelledInput({label, error, testID, ...rest}) {
 
 const styles = StyleSheet.create({
   field: {gap: SPACE.xs},
-  typed: {fontSize: TEXT_SIZE.body.fontSize, minHeight: TARGET.roomy},
+  typed: {fontSize: TEXT_SIZE.body.fontSize, minHeight: TARGET.roomy, borderRadius: RADIUS.key},
   outline: {borderRadius: RADIUS.key, borderWidth: 2},
 });

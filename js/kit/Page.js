@@ -1,3 +1,4 @@
+import {createContext, useRef} from 'react';
 import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 import {COLOR} from '../look/Palette';
 import {COLUMN, SPACE} from '../look/Spacing';
@@ -6,13 +7,18 @@ import {useLargeText} from './useLargeText';
 
 const SCROLLING = {keyboardShouldPersistTaps: 'handled', alwaysBounceVertical: false};
 
+/** A ref to the page's scroll view. */
+export const PageScroller = createContext(null);
+
 /** A scrolling column. `footer` holds the main actions: pinned below, unless large text needs the room. */
-export function Page({children, footer, ...scrollProps}) {
+export function Page({children, footer, scrollRef, ...scrollProps}) {
   const pinned = !useLargeText();
+  const ownRef = useRef(null);
+  const scroller = scrollRef ?? ownRef;
   return (
     <View style={styles.page}>
-      <ScrollView {...SCROLLING} contentContainerStyle={styles.column} {...scrollProps}>
-        {children}
+      <ScrollView ref={scroller} {...SCROLLING} contentContainerStyle={styles.column} {...scrollProps}>
+        <PageScroller value={scroller}>{children}</PageScroller>
         {!pinned && footer}
       </ScrollView>
       {pinned && footer && (

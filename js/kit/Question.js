@@ -1,4 +1,4 @@
-import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {Modal, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {Dialog} from 'react-native-paper';
 import {COLOR} from '../look/Palette';
 import {RADIUS, SPACE} from '../look/Spacing';
@@ -8,10 +8,11 @@ import {BodyText, Heading} from './Typography';
 
 /** A yes-or-no dialog. `wording` is `{title, text, yes, no}`. The Modal keeps keyboard focus inside it. */
 export function Question({wording, danger, busy, error, onYes, onNo}) {
+  const room = {maxHeight: 0.8 * useWindowDimensions().height};
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={wording.title} onRequestClose={onNo}>
       <Dialog visible dismissable={false} style={styles.dialog}>
-        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+        <ScrollView style={room} contentContainerStyle={styles.content}>
           <Heading>{wording.title}</Heading>
           <BodyText>{wording.text}</BodyText>
           {error && (
@@ -36,6 +37,5 @@ export function Question({wording, danger, busy, error, onYes, onNo}) {
 
 const styles = StyleSheet.create({
   dialog: {width: '92%', maxWidth: 480, alignSelf: 'center', backgroundColor: COLOR.page, borderRadius: RADIUS.panel},
-  scroll: {maxHeight: 520},
   content: {gap: SPACE.m, padding: SPACE.l, paddingTop: 0},
 });

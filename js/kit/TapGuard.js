@@ -5,18 +5,18 @@ const SETTLE_MS = 250;
 
 /**
  * Returns `accepts(key)`, which refuses answers in the first moments of a new `stimulus`, and the same key
- * twice in quick succession. Either is far more often a slip than an answer.
+ * twice in quick succession. Either is far more often a slip than an answer. With no key, only the first applies.
  */
 export function useTapGuard(stimulus) {
   const shownAt = useRef(0);
-  const last = useRef({key: null, at: 0});
+  const last = useRef({});
   useLayoutEffect(() => {
     shownAt.current = performance.now();
   }, [stimulus]);
 
   return function accepts(key) {
     const at = performance.now();
-    const repeated = key === last.current.key && at - last.current.at < SETTLE_MS;
+    const repeated = key !== undefined && key === last.current.key && at - last.current.at < SETTLE_MS;
     if (repeated || at - shownAt.current < SETTLE_MS) {
       return false;
     }

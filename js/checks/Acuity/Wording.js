@@ -37,7 +37,7 @@ export const WORDING = {
 
   verdicts: {
     poor: {tone: 'alert', band: 'Well below the usual range', advice: 'Book an eye exam soon: today, if this is new.'},
-    reduced: {tone: 'caution', band: 'Below the usual range', advice: 'Book an eye exam. Glasses often fix this.'},
+    reduced: {tone: 'caution', band: 'Below the usual range', advice: 'Book an eye exam to find the cause.'},
     unequal: {tone: 'caution', band: 'The two eyes differ', advice: 'Book an eye exam to find out why.'},
     undecided: {
       tone: 'caution',

@@ -6,6 +6,7 @@ import {PathFigure} from '../../kit/PathFigure';
 import {Row} from '../../kit/Row';
 import {useTapGuard} from '../../kit/TapGuard';
 import {BodyText, Heading} from '../../kit/Typography';
+import {useLargeText} from '../../kit/useLargeText';
 import {SPACE} from '../../look/Spacing';
 import {COVER_PROMPT} from '../EyeNames';
 import {cellsAlong, GRID_CELLS, withCells} from './AmslerRules';
@@ -19,6 +20,7 @@ export function MarkableGrid({eye, pointsPerMm, onDone}) {
   const [drawing, setDrawing] = useState(false);
   const accepts = useTapGuard(eye);
   const stroke = useRef(null);
+  const large = useLargeText();
   const side = Math.floor(Math.min(PRINTED_GRID_MM * pointsPerMm, useWindowDimensions().width - 2 * SPACE.s));
 
   // Page coordinates, because a finger that leaves the grid reports its place within some other view.
@@ -55,9 +57,11 @@ export function MarkableGrid({eye, pointsPerMm, onDone}) {
           <Heading testID="amsler-eye" size="lead">
             {COVER_PROMPT[eye]}
           </Heading>
-          <BodyText size="small" centered soft>
-            {WORDING.hint}
-          </BodyText>
+          {!large && (
+            <BodyText size="small" centered soft>
+              {WORDING.hint}
+            </BodyText>
+          )}
         </>
       }
       controls={
@@ -81,7 +85,7 @@ export function MarkableGrid({eye, pointsPerMm, onDone}) {
       <View
         testID="amsler-grid"
         style={[styles.surface, {width: side}]}
-        onStartShouldSetResponder={() => accepts(performance.now())}
+        onStartShouldSetResponder={() => accepts()}
         onResponderTerminationRequest={() => false}
         onResponderGrant={begin}
         onResponderMove={extend}

@@ -30,7 +30,7 @@ function PlateQuestion({deck, index, onAnswer}) {
   return (
     <StimulusPage
       prompt={
-        <BodyText testID="color-progress" centered soft aria-live="polite">
+        <BodyText testID="color-progress" size="small" centered soft aria-live="polite">
           {WORDING.plate(index)}
         </BodyText>
       }
@@ -38,7 +38,13 @@ function PlateQuestion({deck, index, onAnswer}) {
         <>
           <Row>
             {deck.plans[index].choices.map((choice, place) => (
-              <ChoiceKey key={place} testID={`color-choice-${place}`} label={choice} onPress={answerWith(choice)} />
+              <ChoiceKey
+                key={place}
+                size="medium"
+                testID={`color-choice-${place}`}
+                label={choice}
+                onPress={answerWith(choice)}
+              />
             ))}
           </Row>
           <Row>

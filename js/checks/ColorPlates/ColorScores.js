@@ -1,8 +1,10 @@
 import {useMemo, useState} from 'react';
-import {ChoiceGroup} from '../../kit/ChoiceGroup';
 import {Disclosure} from '../../kit/Disclosure';
 import {FactRows} from '../../kit/FactRows';
+import {IconKey} from '../../kit/IconKey';
+import {Row, SHARE_ROW} from '../../kit/Row';
 import {ScoreFigure} from '../../kit/ScoreFigure';
+import {BodyText} from '../../kit/Typography';
 import {SPACE} from '../../look/Spacing';
 import {drawPlate, planPlates} from './generator';
 import {Plate} from './Plate';
@@ -25,20 +27,19 @@ function PlateReview({seed, answers, given}) {
   const size = usePlateSize(SPACE.l);
   // The stored answer, not the plan's, so that an old result shows its own number whatever the generator does now.
   const layers = useMemo(() => drawPlate({...planPlates(seed)[index], answer: answers[index]}), [seed, answers, index]);
-  const options = answers.map((answer, plate) => [
-    plate,
-    given[plate] === answer ? `${plate + 1}` : `${plate + 1} ${WORDING.missed}`,
-  ]);
+  const turn = (by) => () => setIndex((index + by + answers.length) % answers.length);
+  const verdict = given[index] === answers[index] ? WORDING.right : WORDING.missed;
   return (
     <>
-      <ChoiceGroup
-        testID="review-plate"
-        label={index === 0 ? `${WORDING.plate(index)} (${WORDING.control})` : WORDING.plate(index)}
-        options={options}
-        value={index}
-        onChange={setIndex}
-      />
+      <Row>
+        <IconKey testID="review-previous" outlined icon="chevron-left" label={WORDING.previous} onPress={turn(-1)} />
+        <BodyText testID="review-place" bold centered style={SHARE_ROW} aria-live="polite">
+          {`${WORDING.plate(index)}${index === 0 ? ` (${WORDING.control})` : ''}: ${verdict}`}
+        </BodyText>
+        <IconKey testID="review-next" outlined icon="chevron-right" label={WORDING.next} onPress={turn(1)} />
+      </Row>
       <FactRows
+        testID="review-answers"
         rows={[
           [WORDING.shown, answers[index]],
           [WORDING.given, given[index] ?? WORDING.nothing],

@@ -30,7 +30,10 @@ export const WORDING = {
   control: 'control',
   shown: 'The number',
   given: 'Your answer',
+  right: 'read',
   missed: 'missed',
+  previous: 'Previous plate',
+  next: 'Next plate',
 
   verdicts: {
     pass: {

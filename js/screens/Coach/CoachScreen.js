@@ -40,7 +40,7 @@ export function CoachScreen({navigation, route}) {
 
   return (
     <ScreenFrame title={WORDING.title} subtitle={profile.name} onBack={navigation.goBack}>
-      <Page ref={scroller} onContentSizeChange={newest && followNewest}>
+      <Page scrollRef={scroller} onContentSizeChange={newest && followNewest}>
         <Note text={WORDING.intro} />
         {newest && (
           <DestructiveButton testID="coach-clear" wording={WORDING.clear} onConfirm={() => clearThread(profile.id)} />

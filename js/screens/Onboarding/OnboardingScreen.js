@@ -12,6 +12,7 @@ import {CardMatcher} from '../Calibration/CardMatcher';
 import {ChosenFields, TypedFields, usePersonForm} from '../People/PersonForm';
 import {ScreenFrame} from '../shared/ScreenFrame';
 import {DISCLAIMER} from '../shared/Wording';
+import {AppMark} from './AppMark';
 import {WORDING} from './Wording';
 
 const [DETAILS, EYES, CONSENT, CALIBRATION] = [0, 1, 2, 3];
@@ -38,6 +39,7 @@ export function OnboardingScreen() {
   return (
     <ScreenFrame title={WORDING.app} subtitle={WORDING.step(step + 1, CALIBRATION + 1)} onBack={back}>
       <Page key={step} footer={<PillButton testID="onboarding-next" label={WORDING.next} onPress={next} />}>
+        {step === DETAILS && <AppMark />}
         <Heading size="large">{WORDING.titles[step]}</Heading>
         {step === DETAILS && (
           <>

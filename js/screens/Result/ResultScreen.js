@@ -1,5 +1,5 @@
 import {KINDS} from '../../checks/CheckCatalog';
-import {dayAndTimeText} from '../../kit/Dates';
+import {dayText} from '../../kit/Dates';
 import {DestructiveButton} from '../../kit/DestructiveButton';
 import {Disclosure} from '../../kit/Disclosure';
 import {Page} from '../../kit/Page';
@@ -59,7 +59,7 @@ export function ResultScreen({navigation, route}) {
   return (
     <ScreenFrame
       title={quick ? SHARED.quick : KINDS[type].title}
-      subtitle={`${profile.name}, ${dayAndTimeText(takenAt)}`}
+      subtitle={fresh ? profile.name : `${profile.name}, ${dayText(takenAt)}`}
       onBack={navigation.goBack}
     >
       <Page footer={fresh && choices}>

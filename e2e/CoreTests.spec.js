@@ -1,0 +1,89 @@
+import {storedSessions} from './support/Database';
+import {glance, lookAtPlate, onboard, readLines, readPlates, shown, takeReading, tap} from './support/Person';
+import {expect, test} from './support/Test';
+
+test.use({deviceScaleFactor: 3});
+test.beforeEach(({page}) => onboard(page));
+
+test('acceptance 2: five lines passed and two letters on the sixth is saved as 20/40', async ({page}) => {
+  await tap(page, 'home-open-acuity', 'check-start', 'check-start');
+  await readLines(page, [5, 5, 5, 5, 3, 2]);
+  await tap(page, 'check-skip');
+  await expect(shown(page, 'result-acuity-right')).toHaveText('20/40');
+  await page.reload();
+  await expect(shown(page, 'home-last-acuity')).toContainText('Right 20/40');
+});
+
+test('acceptance 4: 6 of 8 plates is a possible deficiency', async ({page}) => {
+  await tap(page, 'home-open-color', 'check-start');
+  await readPlates(page, [1, 7]);
+  await expect(shown(page, 'result-color')).toHaveText('6 of 8');
+  await expect(shown(page, 'result-band')).toContainText('Possible');
+  await tap(page, 'result-plates', 'review-next');
+  await expect(shown(page, 'review-place')).toHaveText('Plate 2 of 8: missed');
+  await expect(shown(page, 'review-picture')).toBeInViewport({ratio: 1});
+  await tap(page, 'result-save');
+  await expect(shown(page, 'home-last-color')).toContainText('6 of 8');
+});
+
+test('a double tap answers one plate, and does not press what the result puts under the finger', async ({page}) => {
+  await tap(page, 'home-open-color', 'check-start');
+  const {x, y} = await shown(page, 'color-nothing').boundingBox();
+  for (let plate = 1; plate <= 8; plate++) {
+    await expect(shown(page, 'color-progress')).toHaveText(`Plate ${plate} of 8`);
+    await glance(page);
+    await page.mouse.dblclick(x + 60, y + 20);
+  }
+  await expect(shown(page, 'result-color')).toHaveText('0 of 8');
+  await expect.poll(() => storedSessions(page)).toHaveLength(1);
+});
+
+test('the browser’s Back asks before leaving a test, and a reload stores no half result', async ({page}) => {
+  await tap(page, 'home-open-acuity', 'check-start', 'check-start');
+  await readLines(page, [5, 0]);
+  await page.goBack();
+  await tap(page, 'question-no');
+  await expect(shown(page, 'acuity-eye')).toContainText('Left eye');
+  await page.reload();
+  await expect(shown(page, 'home-last-acuity')).toHaveText('Not taken yet');
+});
+
+test('both tests work by keyboard alone', async ({page}) => {
+  async function pressByTabbing(id, key = 'Enter') {
+    const target = shown(page, id);
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      expect(await target.evaluate((element) => element === document.activeElement)).toBe(true);
+    }).toPass({intervals: [0], timeout: 20000});
+    await page.keyboard.press(key);
+  }
+  await pressByTabbing('home-open-acuity');
+  await pressByTabbing('check-corrected-true', 'Space');
+  await pressByTabbing('check-start');
+  await pressByTabbing('check-start');
+  await glance(page);
+  await page.keyboard.press('?');
+  await page.keyboard.press('Backspace');
+  await readLines(page, [5, 4, 1], (letter) => page.keyboard.press(letter.toLowerCase()));
+  await pressByTabbing('check-skip');
+  await expect(shown(page, 'result-acuity-right')).toHaveText('20/100');
+  await expect(page.getByText('with glasses or contacts')).toBeVisible();
+  await pressByTabbing('result-save');
+
+  await pressByTabbing('home-open-color');
+  await pressByTabbing('check-start');
+  for (let plate = 0; plate < 8; plate++) {
+    await pressByTabbing(`color-choice-${await lookAtPlate(page)}`);
+  }
+  await expect(shown(page, 'result-color')).toHaveText('8 of 8');
+});
+
+test('two tabs keep each other’s results, and see them', async ({page, context}) => {
+  const other = await context.newPage();
+  await other.goto('./');
+  await takeReading(page, 8);
+  await takeReading(other, 12);
+  await tap(page, 'result-save');
+  await expect(shown(page, 'home-last-reading')).toContainText('12 pt');
+  expect(await storedSessions(page)).toHaveLength(2);
+});

@@ -1,0 +1,24 @@
+import path from 'path';
+import {defineConfig} from '@playwright/test';
+import {launchOptions} from './support/Chromium';
+import {RELAY_PORT, SITE} from './support/Site';
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: '../build/browser-tests',
+  timeout: 180000,
+  expect: {timeout: 10000},
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '50%',
+  reporter: 'list',
+  use: {baseURL: SITE.url, viewport: {width: 393, height: 852}, actionTimeout: 20000, launchOptions},
+  webServer: {
+    command: `${SITE.build} && ${SITE.serve}`,
+    cwd: path.join(__dirname, '..'),
+    env: {PORT: SITE.port, RELAY_URL: `http://127.0.0.1:${RELAY_PORT}`},
+    url: SITE.url,
+    timeout: 300000,
+    reuseExistingServer: !process.env.CI,
+  },
+});

@@ -1,0 +1,106 @@
+import {expect} from '@playwright/test';
+import {dailySessions, historyValues} from '../../jest/SampleHistory';
+import {firstProfileId, putValues} from './Database';
+import {fillPerson, glance, matchCard, readLines, readPlates, shown, tap} from './Person';
+import {choosePhoto, eyePicture} from './Pictures';
+
+// Walks every screen, calling `stop(name)` on each. `go(name, ...ids)` taps its way there first.
+const guide = (page, stop) =>
+  async function go(name, ...ids) {
+    await tap(page, ...ids);
+    await glance(page);
+    await stop(name);
+  };
+
+async function firstRun(page, go, pxPerMm) {
+  await page.goto('./');
+  await go('onboarding-faults', 'onboarding-next');
+  await fillPerson(page, 'onboarding');
+  await go('onboarding');
+  await go('onboarding-eyes', 'onboarding-next');
+  await go('onboarding-disclaimer', 'onboarding-next', 'disclaimer-accept');
+  await tap(page, 'onboarding-next');
+  await matchCard(page, pxPerMm);
+  await go('calibration');
+  await go('home-empty', 'calibration-save');
+  await go('trends-empty', 'home-open-trends');
+  await tap(page, 'go-back');
+}
+
+async function coreTests(page, go) {
+  await go('acuity-set-up', 'home-open-acuity');
+  await go('acuity-cover', 'check-start');
+  await go('acuity', 'check-start');
+  await go('leave-question', 'go-back');
+  await tap(page, 'question-no');
+  await readLines(page, [5, 5, 4, 2]);
+  await tap(page, 'check-start');
+  await readLines(page, [5, 5, 5, 1]);
+  await go('acuity-result');
+  await go('acuity-lines', 'result-lines');
+  await go('color-set-up', 'result-save', 'home-open-color');
+  await go('color', 'check-start');
+  await readPlates(page, [2, 5]);
+  await go('color-result');
+  await go('color-review', 'result-plates', 'review-next', 'review-next');
+  await tap(page, 'result-save');
+}
+
+async function plainTests(page, go) {
+  await go('amsler-set-up', 'home-open-amsler');
+  await go('amsler', 'check-start', 'check-start');
+  await go('amsler-marked', 'amsler-grid');
+  await go('amsler-result', 'amsler-done', 'check-skip');
+  await go('dry-eye', 'result-save', 'home-open-osdi');
+  await go('dry-eye-result', ...Array.from({length: 12}, (_, item) => `osdi-${item + 1}-1`), 'osdi-submit');
+  await go('reading-set-up', 'result-save', 'home-open-reading');
+  await go('reading', 'check-start');
+  await go('reading-result', 'reading-8');
+  await go('blink-refused', 'result-save', 'home-open-blink', 'blink-refused');
+  await page.context().grantPermissions(['camera']);
+  await go('blink', 'check-start', 'blink-sight');
+  await expect(shown(page, 'check-start')).toBeEnabled({timeout: 60000});
+  await go('blink-counting', 'check-start');
+  await go('blink-void', 'blink-void');
+  await tap(page, 'go-back', 'question-yes');
+}
+
+async function homeAndHistory(page, go) {
+  await go('home');
+  await go('look-away', 'home-open-look-away');
+  await putValues(page, historyValues(dailySessions(await firstProfileId(page), 25)));
+  await page.reload();
+  await go('trends', 'home-open-trends');
+  await go('history-result', 'history-open');
+  await go('settings', 'go-back', 'go-back', 'home-open-settings');
+  await go('erase-question', 'settings-erase');
+  await go('profiles', 'question-no', 'go-back', 'home-open-profiles');
+  await go('paywall', 'profile-add');
+  await tap(page, 'go-back', 'go-back');
+}
+
+export async function tourFreeScreens(page, stop, pxPerMm) {
+  const go = guide(page, stop);
+  await firstRun(page, go, pxPerMm);
+  await coreTests(page, go);
+  await plainTests(page, go);
+  await homeAndHistory(page, go);
+}
+
+/** Starts and ends on Home. It goes offline to send, so it needs no relay. */
+export async function tourPaidScreens(page, stop) {
+  const go = guide(page, stop);
+  await go('person', 'home-open-profiles', 'profile-add', 'paywall-monthly', 'person-name');
+  await go('report', 'go-back', 'go-back', 'home-open-settings', 'settings-report');
+  await go('scan', 'go-back', 'go-back', 'home-open-scan');
+  await choosePhoto(page, await eyePicture(page, {width: 1200, height: 900}));
+  await expect(shown(page, 'photo-cropper').locator('img')).toBeVisible();
+  await go('scan-crop');
+  await go('scan-consent', 'scan-crop', 'scan-send');
+  await page.context().setOffline(true);
+  await go('scan-offline', 'question-yes', 'scan-offline');
+  await go('coach', 'go-back', 'home-open-coach');
+  await go('coach-failed', 'coach-prompt-0', 'question-yes', 'coach-failure');
+  await page.context().setOffline(false);
+  await tap(page, 'go-back');
+}

@@ -1,0 +1,166 @@
+import {
+  expectText,
+  fillPerson,
+  isShown,
+  launchOnboarded,
+  photographEye,
+  relaunch,
+  storedData,
+  storedSessions,
+  tap,
+  type,
+  wait,
+} from '../../jest/AppDriver';
+import {screen} from '@testing-library/react-native';
+import {fakeAi} from '../../jest/FakeAiClient';
+import {dailySessions, historyValues, planValues, profileValues, storedValue} from '../../jest/SampleHistory';
+import {disk} from '../device/ImageStore/__tests__/FakeDisk';
+import {storage} from '../device/Storage';
+import {billing} from '../state/Subscription';
+
+const storedThread = () => storedData(/thread/);
+
+function holdReplies() {
+  let release;
+  fakeAi.hold = new Promise((resolve) => {
+    release = resolve;
+  });
+  return () => {
+    release();
+    return wait();
+  };
+}
+
+async function ask(text) {
+  await tap('home-open-coach');
+  type('coach-input', text);
+  await tap('coach-send', 'question-yes');
+}
+
+afterEach(() => {
+  billing.outcome = 'succeeded';
+});
+
+test.each([
+  ['cancelled', 'was cancelled'],
+  ['failed', 'did not go through'],
+])('a %s purchase unlocks nothing and says so', async (outcome, message) => {
+  await launchOnboarded();
+  billing.outcome = outcome;
+  await tap('home-open-coach', 'paywall-yearly');
+  expectText('paywall-outcome', message);
+  await tap('paywall-restore');
+  expectText('paywall-outcome', 'No active subscription');
+});
+
+test('the trial allows a second profile, which turns read-only when it lapses and is not offered again', async () => {
+  await launchOnboarded();
+  await tap('home-open-profiles', 'profile-add', 'paywall-monthly');
+  fillPerson('person', 'Kid', '2019');
+  await tap('person-save', 'go-back');
+  expectText('home-open-profiles', 'Kid');
+  expect(isShown('home-read-only')).toBe(false);
+
+  jest.setSystemTime(new Date('2027-03-18T12:00:00Z'));
+  await relaunch();
+  expect(isShown('home-read-only')).toBe(true);
+  await tap('home-open-acuity');
+  expect(screen.getByTestId('paywall-monthly')).toHaveTextContent('Monthly plan');
+});
+
+test('there is no sixth profile', async () => {
+  await launchOnboarded(Object.assign(planValues(), ...['b', 'c', 'd', 'e'].map((id) => profileValues(id))));
+  await tap('home-open-profiles');
+  expect([isShown('profile-4'), isShown('profile-add')]).toEqual([true, false]);
+});
+
+test('deleting the last profile leads to onboarding', async () => {
+  await launchOnboarded();
+  await tap('home-open-profiles', 'profile-0-edit', 'person-delete', 'question-yes');
+  expect(isShown('onboarding-name')).toBe(true);
+});
+
+test('nothing is sent before the person agrees, and what they typed stays', async () => {
+  await launchOnboarded(planValues());
+  await tap('home-open-coach');
+  type('coach-input', 'Is this normal?');
+  await tap('coach-send', 'question-no');
+  expect(fakeAi.coach).not.toHaveBeenCalled();
+  expect(screen.getByTestId('coach-input')).toHaveDisplayValue('Is this normal?');
+});
+
+test('the coach gets the last 20 results and 10 messages and no name, and a thread keeps 200', async () => {
+  const thread = Array.from({length: 200}, (_, n) => ({
+    id: `${n}`,
+    role: n % 2 ? 'assistant' : 'user',
+    text: `Text ${n}`,
+  }));
+  await launchOnboarded({
+    ...planValues(),
+    ...historyValues(dailySessions('sam', 60)),
+    'profile/sam/thread': storedValue(thread),
+  });
+  await ask('And now?');
+
+  const [{results, messages}, text] = fakeAi.coach.mock.lastCall;
+  expect(text).toBe('And now?');
+  expect(results).toHaveLength(20);
+  expect(results[0]).toMatch(/^2027-03-09 Blink rate: \d+ a minute/);
+  expect(messages).toEqual(thread.slice(-10).map((message) => ({role: message.role, text: message.text})));
+  expect(JSON.stringify(fakeAi.coach.mock.lastCall)).not.toMatch(/sam/i);
+  expect(await storedThread()).toHaveLength(200);
+});
+
+test.each([
+  [429, 'limit of 50 messages'],
+  ['timeout', 'took too long'],
+  ['offline', 'Needs connection'],
+])('after %s the message stays, with its reason and a retry', async (mode, reason) => {
+  await launchOnboarded(planValues());
+  fakeAi.mode = mode;
+  await ask('Why blur?');
+  expectText('coach-failure', reason);
+  fakeAi.mode = 'valid';
+  await tap('coach-retry');
+  expect(await storedThread()).toMatchObject([{text: 'Why blur?', errorCode: null}, {role: 'assistant'}]);
+});
+
+test('2,001 characters are refused beside the box, and kept', async () => {
+  await launchOnboarded(planValues());
+  await tap('home-open-coach');
+  type('coach-input', 'a'.repeat(2001));
+  expectText('coach-input-error', '2001 characters');
+  expect(screen.getByTestId('coach-send')).toBeDisabled();
+});
+
+test('a reply that arrives after the thread was cleared is dropped', async () => {
+  await launchOnboarded(planValues());
+  const release = holdReplies();
+  await ask('Hello?');
+  await tap('coach-clear', 'question-yes');
+  await release();
+  expect(await storedThread()).toEqual([]);
+});
+
+test('a scan is stored as a failure while it is pending, and its reply is dropped after erasing', async () => {
+  await launchOnboarded(planValues());
+  const release = holdReplies();
+  await photographEye();
+  await tap('scan-send', 'question-yes');
+  expect(isShown('scan-pending')).toBe(true);
+  expect(await storedSessions()).toMatchObject([{result: {status: 'failed', errorCode: 'interrupted'}}]);
+
+  await tap('scan-save', 'home-open-settings', 'settings-erase', 'question-yes');
+  await release();
+  expect(isShown('onboarding-name')).toBe(true);
+  expect([await storage.getAllKeys(), disk.files()]).toEqual([[], []]);
+});
+
+test('a routine scan is never an all-clear, and deleting it removes its picture', async () => {
+  await launchOnboarded(planValues());
+  await photographEye();
+  await tap('scan-send', 'question-yes');
+  expect(screen.getByText(/not an all-clear/)).toBeOnTheScreen();
+  await tap('scan-save', 'home-open-trends', 'history-open', 'scan-delete', 'question-yes');
+  expect([await storedSessions(), disk.files()]).toEqual([[], []]);
+});

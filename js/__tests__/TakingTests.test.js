@@ -1,0 +1,197 @@
+import {
+  calibrationValues,
+  expectText,
+  faceCamera,
+  isShown,
+  launchOnboarded,
+  lettersShown,
+  readLines,
+  readPlates,
+  relaunch,
+  setScreen,
+  storedSessions,
+  tap,
+  tapNow,
+  testRightEye,
+  wait,
+} from '../../jest/AppDriver';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {profileValues} from '../../jest/SampleHistory';
+import {requestCameraAccess} from '../device/FaceCamera';
+
+const startAcuity = () => tap('home-open-acuity', 'check-start', 'check-start');
+
+test('early and repeated taps on the pad are ignored, and a different key is not', async () => {
+  await launchOnboarded();
+  await tap('home-open-acuity', 'check-start');
+  tapNow('check-start');
+  await wait(249);
+  tapNow('acuity-key-C');
+  expectText('acuity-place', 'Letter 1');
+  await wait(1);
+  ['C', 'C', 'D'].forEach((letter) => tapNow(`acuity-key-${letter}`));
+  expectText('acuity-place', 'Letter 3');
+});
+
+test('undo takes back the last letter, even the one that ended a line', async () => {
+  await launchOnboarded();
+  await startAcuity();
+  const first = lettersShown();
+  await readLines([4]);
+  await tap('acuity-undo');
+  expect(lettersShown()).toEqual(first);
+  await tap(`acuity-key-${first[4]}`);
+  await readLines([0]);
+  await tap('check-skip');
+  expect((await storedSessions())[0].result.eyes[0].lineCorrect.slice(0, 3)).toEqual([5, 0, null]);
+});
+
+test('leaving half-way asks first and stores nothing', async () => {
+  await launchOnboarded();
+  await startAcuity();
+  await readLines([5, 1]);
+  await tap('go-back', 'question-no');
+  expectText('acuity-eye', 'Left eye');
+  await tap('go-back', 'question-yes');
+  expectText('home-last-acuity', 'Not taken yet');
+  expect(await storedSessions()).toEqual([]);
+});
+
+test('a result is stored as the test ends, and Discard removes it', async () => {
+  await launchOnboarded();
+  await testRightEye([2]);
+  expectText('result-acuity-right', 'Worse than 20/200');
+  await relaunch();
+  await testRightEye([5, 2]);
+  expect(await storedSessions()).toHaveLength(2);
+  await tap('result-discard');
+  expect(await storedSessions()).toHaveLength(1);
+  expectText('home-last-acuity', 'worse than 20/200');
+});
+
+test('a drop against a run months ago says to retest, on the result and on Home', async () => {
+  await launchOnboarded();
+  await testRightEye([5, 5, 5, 5, 5, 5, 5, 5]);
+  jest.setSystemTime(new Date('2027-08-01T12:00:00Z'));
+  await relaunch();
+  await testRightEye([5, 5, 5, 5, 5, 4, 1]);
+  expect(screen.getByText(/right eye is worse .* Retest, and call/)).toBeOnTheScreen();
+  await relaunch();
+  expectText('home-last-acuity', 'Worse than last time');
+});
+
+test('a changed pixel ratio asks for calibration again and says why, but turning the phone does not', async () => {
+  await launchOnboarded();
+  act(() => setScreen({width: 852, height: 393}));
+  await tap('home-open-color');
+  expect(isShown('calibration-card')).toBe(false);
+  act(() => setScreen({scale: 2.625}));
+  expectText('calibration-guidance', 'zoom or resolution has changed');
+});
+
+test('with no testable line there is a message and no result', async () => {
+  await launchOnboarded(calibrationValues(0.5));
+  await tap('home-open-acuity');
+  expect(screen.getByText(/too fine for its pixels/)).toBeOnTheScreen();
+  await tap('check-start');
+  expectText('home-last-acuity', 'Not taken yet');
+});
+
+test('a child’s profile gets wording for the parent', async () => {
+  await launchOnboarded(profileValues('sam', {birthYear: 2020}));
+  await tap('home-open-acuity');
+  expect(screen.getByText(/Your child reads aloud/)).toBeOnTheScreen();
+});
+
+test('missing only the control passes with a warning, and the plates can be looked back at', async () => {
+  await launchOnboarded();
+  await tap('home-open-color', 'check-start');
+  await readPlates([0]);
+  expect(screen.getByTestId('result-band')).not.toHaveTextContent(/possible/i);
+  expect(screen.getByText(/may be unreliable: check the screen and retake/)).toBeOnTheScreen();
+  await tap('result-plates');
+  const [{result}] = await storedSessions();
+  expectText('review-answers', `The number${result.answers[0]}Your answerNothing seen`);
+});
+
+test('a drag marks every Amsler cell that it crosses', async () => {
+  await launchOnboarded();
+  await tap('home-open-amsler', 'check-start', 'check-start');
+  const cell = 377 / 20;
+  const grid = screen.getByTestId('amsler-grid');
+  const at = (column, row) => ({
+    nativeEvent: {locationX: column * cell, locationY: row * cell, pageX: 8 + column * cell, pageY: 200 + row * cell},
+  });
+  fireEvent(grid, 'responderGrant', at(2.5, 3.5));
+  fireEvent(grid, 'responderMove', at(5.5, 3.5));
+  await tap('amsler-done', 'check-start', 'amsler-normal');
+  expect((await storedSessions())[0].result.eyes).toEqual([
+    {eye: 'right', markedCells: [62, 63, 64, 65], band: 'distortion_reported'},
+    {eye: 'left', markedCells: [], band: 'normal'},
+  ]);
+});
+
+test('a third "not applicable" gives no dry-eye score and says why', async () => {
+  await launchOnboarded();
+  await tap('home-open-osdi', 'osdi-1-1', 'osdi-submit');
+  expectText('osdi-problem', 'Still to answer: questions 2, 3');
+  await tap('osdi-6-na', 'osdi-7-na', 'osdi-8-na', 'osdi-submit');
+  expectText('osdi-problem', 'at least 10 answers');
+  expect(await storedSessions()).toEqual([]);
+});
+
+test('reading paragraphs are drawn at true size whatever the text size, and "none" is null', async () => {
+  setScreen({fontScale: 2});
+  await launchOnboarded();
+  await tap('home-open-reading', 'check-start');
+  const eightPoint = screen.getByText(/night train/);
+  expect(eightPoint.props.allowFontScaling).toBe(false);
+  expect(eightPoint.props.style[1].fontSize).toBeCloseTo((2.822 * 18.11) / 3, 2);
+  await tap('reading-none');
+  expect(await storedSessions()).toMatchObject([{result: {smallestPt: null}}]);
+});
+
+test('a blink run with a stalled camera is void and saves nothing', async () => {
+  await launchOnboarded();
+  await tap('home-open-blink');
+  await faceCamera(5, 1);
+  await wait(3000);
+  expectText('blink-void', 'out of view');
+  expect(await storedSessions()).toEqual([]);
+});
+
+describe('the quick check', () => {
+  async function reachBlinks() {
+    await tap('home-open-quick', 'check-start', 'check-start');
+    await readLines([5, 5, 5, 5]);
+    await tap('check-start');
+    await readLines([5, 1, 4]);
+    await tap('check-start');
+    await readPlates();
+  }
+
+  test('runs its three parts into one summary, saved as quick', async () => {
+    await launchOnboarded();
+    await reachBlinks();
+    await faceCamera(20, 3);
+    expectText('result-acuity-right', '20/20');
+    expectText('result-acuity-left', '20/40');
+    expectText('result-color', '8 of 8');
+    expect(await storedSessions()).toMatchObject([
+      {type: 'acuity', quick: true},
+      {type: 'color', quick: true},
+      {type: 'blink', quick: true, result: {durationS: 20, ratePerMin: 9, band: 'low'}},
+    ]);
+    await tap('result-discard');
+    expect(await storedSessions()).toEqual([]);
+  });
+
+  test('keeps its finished parts when the camera is refused', async () => {
+    await launchOnboarded();
+    requestCameraAccess.mockResolvedValue('denied');
+    await reachBlinks();
+    expect(await storedSessions()).toHaveLength(2);
+    await tap('check-skip');
+    expect([isShown('result-color'), isShown('result-blink')]).toEqual([true, false]);
+  });
+});

@@ -1,0 +1,31 @@
+import {calibrationFault, isPlausible, pxPerMmOf, rulerOf, screenOf} from '../CalibrationRules';
+
+const PHONE = {width: 393, height: 852, pixelRatio: 3, zoom: 1};
+
+test('a matched card gives physical pixels a millimetre', () => {
+  expect(pxPerMmOf(516.75, PHONE)).toBeCloseTo(460 / 25.4, 2);
+});
+
+test('pinch zoom does not enlarge a stimulus', () => {
+  expect(rulerOf(18, {...PHONE, zoom: 2}).pointsPerMm).toBe(3);
+});
+
+test.each([
+  [{}, null],
+  [{width: 852, height: 393}, null],
+  [{pixelRatio: 3.3}, 'ratio'],
+  [{width: 320, height: 693}, 'size'],
+])('a display changed by %j has the fault %s', (change, fault) => {
+  expect(calibrationFault({screen: screenOf(PHONE)}, {...PHONE, ...change})).toBe(fault);
+});
+
+test.each([
+  [460, PHONE, true],
+  [326, {width: 320, height: 568, pixelRatio: 2}, true],
+  [96, {width: 1920, height: 1080, pixelRatio: 1}, true],
+  [230, PHONE, false],
+  [700, PHONE, false],
+  [50, {width: 1920, height: 1080, pixelRatio: 1}, false],
+])('%s ppi on %j: plausible is %s', (ppi, display, plausible) => {
+  expect(isPlausible(ppi / 25.4, display)).toBe(plausible);
+});
