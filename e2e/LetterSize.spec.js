@@ -40,7 +40,7 @@ for (const {width, height, ratio, ppi, best} of SCREENS) {
       ]) {
         const worst = greatest(letters, ({error}) => error);
         console.log(
-          `${ppi} ppi: worst ${(100 * worst.error).toFixed(2)}% of ${100 * limit}%, ${worst.letter} at ${worst.px.toFixed(1)} px`,
+          `${ppi} ppi: worst ${(100 * worst.error).toFixed(2)}%, ${worst.letter} at ${worst.px.toFixed(1)} px`,
         );
         expect(worst.error).toBeLessThan(limit);
       }

@@ -3,6 +3,9 @@ import {defineConfig} from '@playwright/test';
 import {launchOptions} from './support/Chromium';
 import {RELAY_PORT, SITE} from './support/Site';
 
+const PORT = '8123';
+const url = `http://127.0.0.1:${PORT}/${SITE.folder}`;
+
 export default defineConfig({
   testDir: '.',
   outputDir: '../build/browser-tests',
@@ -12,12 +15,12 @@ export default defineConfig({
   forbidOnly: true,
   workers: '50%',
   reporter: 'list',
-  use: {baseURL: SITE.url, viewport: {width: 393, height: 852}, actionTimeout: 20000, launchOptions},
+  use: {baseURL: url, viewport: {width: 393, height: 852}, actionTimeout: 20000, launchOptions},
   webServer: {
-    command: `${SITE.build} && ${SITE.serve}`,
+    command: `${SITE.build} && node ${SITE.serve.join(' ')}`,
     cwd: path.join(__dirname, '..'),
-    env: {PORT: SITE.port, RELAY_URL: `http://127.0.0.1:${RELAY_PORT}`},
-    url: SITE.url,
+    env: {PORT, RELAY_URL: `http://127.0.0.1:${RELAY_PORT}`},
+    url,
     timeout: 300000,
     reuseExistingServer: !process.env.CI,
   },

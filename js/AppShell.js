@@ -10,11 +10,11 @@ import {ScreenStack} from './screens/ScreenStack';
 import {appState, useAppStore} from './state/AppStore';
 import {useReminderSchedule} from './state/BreakReminder';
 import {removeTemporaryFiles} from './state/Erasure';
-import {useProfiles} from './state/People';
+import {useOnboarded} from './state/People';
 import {refreshEntitlement} from './state/Subscription';
 
 function FirstRunGate() {
-  const onboarded = useProfiles().length > 0;
+  const onboarded = useOnboarded();
   useReminderSchedule(onboarded);
   useEffect(() => {
     // Neither is worth a message: both are tried again at the next launch.

@@ -1,11 +1,14 @@
 import {createContext, useRef} from 'react';
-import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import {FlatList, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {COLOR} from '../look/Palette';
 import {COLUMN, SPACE} from '../look/Spacing';
 import {TapShield} from './TapGuard';
 import {useLargeText} from './useLargeText';
 
 const SCROLLING = {keyboardShouldPersistTaps: 'handled', alwaysBounceVertical: false};
+
+// A page with no controls of its own can be scrolled by keyboard only if it takes focus.
+const KEYBOARD_SCROLLING = Platform.select({web: {tabIndex: 0}});
 
 /** A ref to the page's scroll view. */
 export const PageScroller = createContext(null);
@@ -17,7 +20,13 @@ export function Page({children, footer, scrollRef, ...scrollProps}) {
   const scroller = scrollRef ?? ownRef;
   return (
     <View style={styles.page}>
-      <ScrollView ref={scroller} {...SCROLLING} contentContainerStyle={styles.column} {...scrollProps}>
+      <ScrollView
+        ref={scroller}
+        {...SCROLLING}
+        {...KEYBOARD_SCROLLING}
+        contentContainerStyle={styles.column}
+        {...scrollProps}
+      >
         <PageScroller value={scroller}>{children}</PageScroller>
         {!pinned && footer}
       </ScrollView>

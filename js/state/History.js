@@ -58,5 +58,5 @@ export async function deleteSession(session) {
   if (session.result.thumbnailPath) {
     await removeImages(imageFolderOf(session));
   }
-  unlistSession(session);
+  await unlistSession(session);
 }

@@ -25,6 +25,13 @@ export function profilesOf({folders, parts}) {
 
 export const useProfiles = () => useAppStore(useShallow(profilesOf));
 
+/** Home waits for the first profile to be stored, so that whoever has seen it is never onboarded again. */
+export const useOnboarded = () =>
+  useAppStore((state) => {
+    const beingStored = state.saveTrouble ? [] : state.unsaved.filter((job) => job.createsOwner);
+    return profilesOf(state).length > beingStored.length;
+  });
+
 export const anyProfileLeft = () => profilesOf(appState()).length > 0;
 
 /** The profile with this id; with none, or once it is deleted, the first. */

@@ -60,8 +60,7 @@ export const sendDraft = (draft) =>
     if (outcome.errorCode !== 'offline') {
       return record(draft, outcome);
     }
-    setDraft(draft.profileId, draft);
-    unlistSession(draft);
+    await Promise.all([setDraft(draft.profileId, draft), unlistSession(draft)]);
     return 'offline';
   });
 

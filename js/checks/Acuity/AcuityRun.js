@@ -10,10 +10,11 @@ import {DistancePicture} from './DistancePicture';
 import {EyeChart} from './EyeChart';
 import {WORDING} from './Wording';
 
-export function AcuityRun({person, ruler: {pxPerMm, pointsPerMm}, quick, onBegin, onFinish, onSkip}) {
+export function AcuityRun({person, ruler, quick, onBegin, onFinish, onSkip}) {
   const [ready, setReady] = useState(false);
   const [corrected, setCorrected] = useState(person.wearsCorrection);
   const width = Math.floor(useWindowDimensions().width);
+  const {pxPerMm, pointsPerMm} = ruler;
   const blank = blankLines({pxPerMm, widthPx: (width / pointsPerMm) * pxPerMm});
 
   if (!blank.includes(NOT_REACHED)) {
@@ -43,7 +44,7 @@ export function AcuityRun({person, ruler: {pxPerMm, pointsPerMm}, quick, onBegin
           eye={eye}
           blank={blank}
           quick={quick}
-          pointsPerMm={pointsPerMm}
+          ruler={ruler}
           width={width}
           onDone={(lineCorrect) => done({lineCorrect, snellenDenominator: scoreEye(lineCorrect).denominator})}
         />

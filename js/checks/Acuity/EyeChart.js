@@ -12,7 +12,7 @@ import {LetterPad} from './LetterPad';
 import {WORDING} from './Wording';
 
 /** Takes one eye down the chart. `blank` is what this screen can show right now. */
-export function EyeChart({eye, blank, quick, pointsPerMm, width, onDone}) {
+export function EyeChart({eye, blank, quick, ruler, width, onDone}) {
   const [progress, setProgress] = useState(() => openLine(blank, quick, Math.random));
   const accepts = useTapGuard(progress.letters);
   // A window narrowed half-way would crop the row, and cropped letters must not be scored.
@@ -51,12 +51,7 @@ export function EyeChart({eye, blank, quick, pointsPerMm, width, onDone}) {
       }
     >
       {fits ? (
-        <LetterLine
-          letters={progress.letters}
-          denominator={DENOMINATORS[progress.line]}
-          pointsPerMm={pointsPerMm}
-          width={width}
-        />
+        <LetterLine letters={progress.letters} denominator={DENOMINATORS[progress.line]} ruler={ruler} width={width} />
       ) : (
         <Note tone="caution" text={WORDING.tooNarrow} />
       )}

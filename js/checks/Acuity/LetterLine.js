@@ -6,11 +6,13 @@ import {LETTER_UNITS, SLOAN_PATHS} from './SloanLetters';
 import {WORDING} from './Wording';
 
 // Views snap to whole pixels, so the canvas is whole-sized and only the paths carry the exact size.
-export function LetterLine({letters, denominator, pointsPerMm, width}) {
+export function LetterLine({letters, denominator, ruler: {pxPerMm, pointsPerMm}, width}) {
   const size = letterHeightMm(denominator) * pointsPerMm;
   const height = Math.ceil(2 * letterHeightMm(DENOMINATORS[0]) * pointsPerMm);
   const left = (width - size * ROW_WIDTH_IN_LETTERS) / 2;
-  const top = Math.round((height - size) / 2);
+  // Starting on a physical pixel keeps the top edge crisp, which halves the error of the smallest letters.
+  const pixel = pointsPerMm / pxPerMm;
+  const top = Math.round((height - size) / 2 / pixel) * pixel;
   return (
     <View testID="acuity-line" role="img" accessible aria-label={WORDING.lineLabel} style={styles.chart}>
       <Svg width={width} height={height}>

@@ -26,7 +26,7 @@ export function CheckScreen({navigation, route}) {
   const begin = useCallback(() => setBegun(true), []);
   const {type, title, Run} = KINDS[types[place]];
 
-  function endPart(result) {
+  async function endPart(result) {
     // A second tap can arrive before this part has left the screen.
     if (finished.current.places > place) {
       return;
@@ -35,7 +35,8 @@ export function CheckScreen({navigation, route}) {
     finished.current.places = place + 1;
     if (result) {
       sessions.push(newSession({profileId: profile.id, type, quick, result}));
-      saveSession(sessions.at(-1));
+      // A result that has been seen must outlast the app being killed.
+      await saveSession(sessions.at(-1));
     }
     if (place + 1 < types.length) {
       setPlace(place + 1);

@@ -3,7 +3,7 @@ import {ownerOf, ownersOf, PART, profileFolder} from './PartLayout';
 import {partOfSlot, readParts, rewritePart} from './PartStorage';
 import {CLOSED_VAULT, foldersOf, shownParts, withKey, withReadings} from './VaultRules';
 
-const SLOW_SAVE_MS = 4000;
+const SLOW_SAVE_MS = 2000;
 const ALWAYS_LOADED = [PART.settings, PART.calibration, PART.entitlement, PART.billing];
 
 /**
@@ -62,14 +62,17 @@ export function createVault(storage, otherTabs) {
           await write(job).catch(() => failed.push(job));
         }
       }
-      set({saveTrouble: failed.length > 0 ? 'failed' : null});
+      return failed.length > 0 ? 'failed' : null;
     }
 
-    async function save() {
-      const slow = setTimeout(() => set({saveTrouble: 'slow'}), SLOW_SAVE_MS);
-      await inTurn(writeUnsaved).catch(() => set({saveTrouble: 'failed'}));
-      clearTimeout(slow);
-    }
+    const save = () =>
+      new Promise((resolve) => {
+        const report = (saveTrouble) => resolve(set({saveTrouble}));
+        const slow = setTimeout(report, SLOW_SAVE_MS, 'slow');
+        inTurn(writeUnsaved)
+          .then(report, () => report('failed'))
+          .finally(() => clearTimeout(slow));
+      });
 
     return {
       ...CLOSED_VAULT,
@@ -87,7 +90,7 @@ export function createVault(storage, otherTabs) {
           }
         }),
 
-      /** Resolves once the write has been tried. A change to a profile that is gone is dropped. */
+      /** Resolves once it is stored, or `saveTrouble` says why not. A change to a profile that is gone is dropped. */
       async change(key, change, {createsOwner = false} = {}) {
         const {status, folders, unsaved} = get();
         const owner = ownerOf(key);
