@@ -48,7 +48,9 @@ export function ListPage({header, ...listProps}) {
         {...SCROLLING}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<View style={styles.listHeader}>{header}</View>}
-        windowSize={7}
+        windowSize={5}
+        initialNumToRender={3}
+        maxToRenderPerBatch={4}
         {...listProps}
       />
       <TapShield />

@@ -1,18 +1,20 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import uuid from 'react-native-uuid';
-import {useShallow} from 'zustand/react/shallow';
 import {removeImages} from '../device/ImageStore';
 import {appState, useAppStore} from './AppStore';
-import {walkHistory} from './HistoryRules';
+import {areSameParts, partsInRange, walkHistory} from './HistoryRules';
 import {PART} from './vault/PartLayout';
 
-/** A profile's sessions, newest first, loaded only as far as the query needs. Keep its values stable. */
+/** A profile's sessions, newest first, loaded only as far as the query needs. Keep `isEnough` stable. */
 export function useSessions({profileId, types, since, isEnough}) {
-  const vault = useAppStore(useShallow(({folders, stored, parts}) => ({folders, stored, parts})));
-  const {sessions, missing} = useMemo(
-    () => walkHistory(vault, {profileId, types, since, isEnough}),
-    [vault, profileId, types, since, isEnough],
-  );
+  const latest = useRef([]);
+  // Only a change to its own parts re-renders the caller; Home and Trends hold dozens of these.
+  const parts = useAppStore((state) => {
+    const current = partsInRange(state, {profileId, types, since});
+    latest.current = areSameParts(current, latest.current) ? latest.current : current;
+    return latest.current;
+  });
+  const {sessions, missing} = useMemo(() => walkHistory(parts, {since, isEnough}), [parts, since, isEnough]);
   const wanted = missing.join(' ');
   useEffect(() => {
     if (wanted) {
@@ -23,7 +25,7 @@ export function useSessions({profileId, types, since, isEnough}) {
 }
 
 export async function fetchSessions(query) {
-  const {sessions, missing} = walkHistory(appState(), query);
+  const {sessions, missing} = walkHistory(partsInRange(appState(), query), query);
   if (missing.length === 0) {
     return sessions;
   }

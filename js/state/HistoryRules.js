@@ -1,27 +1,41 @@
-import {group} from 'd3-array';
+import {groups} from 'd3-array';
 import {monthOf, resultsFolder} from './vault/PartLayout';
 
-const newestFirst = (a, b) => Number(a.takenAt < b.takenAt) - Number(a.takenAt > b.takenAt);
+const descending = (a, b) => Number(a < b) - Number(a > b);
+
+const monthOfKey = (key) => key.slice(key.lastIndexOf('/') + 1);
+
+/** The parts that hold a profile's sessions of these types, back to `since` (an ISO time). */
+export function partsInRange({folders, stored, parts}, {profileId, types, since = ''}) {
+  return types
+    .flatMap((type) => folders[resultsFolder(profileId, type)] ?? [])
+    .map((key) => ({key, month: monthOfKey(key), loaded: key in stored, sessions: parts[key]}))
+    .filter(({month}) => month >= monthOf(since));
+}
+
+export const areSameParts = (some, others) =>
+  some.length === others.length &&
+  some.every(
+    ({key, loaded, sessions}, place) =>
+      key === others[place].key && loaded === others[place].loaded && sessions === others[place].sessions,
+  );
 
 /**
- * Walks a profile's history back a month at a time, as far as `since` (an ISO time) or until `isEnough(sessions)`.
+ * Walks those parts back a month at a time, to their end or until `isEnough(sessions)`.
  * If it meets a month that is not loaded, `missing` names the parts to load before asking again.
  */
-export function walkHistory({folders, stored, parts}, {profileId, types, since = '', isEnough}) {
-  const keys = types.flatMap((type) => folders[resultsFolder(profileId, type)] ?? []);
-  const byMonth = group(keys, (key) => key.slice(-7));
-  const months = [...byMonth.keys()]
-    .filter((month) => month >= monthOf(since))
-    .sort()
-    .reverse();
+export function walkHistory(parts, {since = '', isEnough}) {
+  const months = groups(parts, ({month}) => month)
+    .sort(([a], [b]) => descending(a, b))
+    .map(([, ofMonth]) => ofMonth);
   const sessions = [];
-  for (const [walked, month] of months.entries()) {
-    const found = byMonth.get(month).flatMap((key) => parts[key] ?? []);
-    sessions.push(...found.filter((session) => session.takenAt >= since).sort(newestFirst));
-    if (!byMonth.get(month).every((key) => key in stored)) {
+  for (const [walked, ofMonth] of months.entries()) {
+    const found = ofMonth.flatMap((part) => part.sessions ?? []).filter(({takenAt}) => takenAt >= since);
+    sessions.push(...found.sort((a, b) => descending(a.takenAt, b.takenAt)));
+    if (!ofMonth.every(({loaded}) => loaded)) {
       // Batches double, so a near answer costs one small read and a far one only a few.
       const ahead = months.slice(walked, isEnough ? 2 * walked + 1 : undefined);
-      return {sessions, missing: ahead.flatMap((next) => byMonth.get(next))};
+      return {sessions, missing: ahead.flat().map(({key}) => key)};
     }
     if (isEnough?.(sessions)) {
       break;

@@ -23,8 +23,7 @@ function likelihood(lines, acuity) {
   }, 1);
 }
 
-/** The likelihood-weighted mean acuity, in logMAR, of the eye that gave these line records. */
-export function fitLogMar(lines) {
+function weightedMean(lines) {
   let weighted = 0;
   let total = 0;
   for (const acuity of CANDIDATES) {
@@ -34,3 +33,9 @@ export function fitLogMar(lines) {
   }
   return weighted / total;
 }
+
+// Years of results repeat a few hundred patterns, and a report fits every one.
+const fits = {};
+
+/** The likelihood-weighted mean acuity, in logMAR, of the eye that gave these line records. */
+export const fitLogMar = (lines) => (fits[lines.join()] ??= weightedMean(lines));

@@ -12,7 +12,7 @@ import {Bubble} from './Bubble';
 import {Composer} from './Composer';
 import {WORDING} from './Wording';
 
-const MESSAGES_AT_A_TIME = 20;
+const MESSAGES_AT_A_TIME = 10;
 
 export function CoachScreen({navigation, route}) {
   const {profile} = route.params;

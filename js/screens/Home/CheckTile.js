@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {dayText} from '../../kit/Dates';
 import {GlowTile} from '../../kit/GlowTile';
@@ -37,9 +37,9 @@ function TakenTile({check, session, onPress}) {
   );
 }
 
-export function CheckTile({check, profileId, onPress}) {
-  const types = useMemo(() => [check.type], [check]);
-  const {sessions, complete} = useSessions({profileId, types, isEnough: hasAny});
+export const CheckTile = memo(function TileOfCheck({check, profileId, onOpen}) {
+  const onPress = () => onOpen([check.type]);
+  const {sessions, complete} = useSessions({profileId, types: [check.type], isEnough: hasAny});
   if (sessions.length > 0) {
     return <TakenTile check={check} session={sessions[0]} onPress={onPress} />;
   }
@@ -53,7 +53,7 @@ export function CheckTile({check, profileId, onPress}) {
       )}
     </Tile>
   );
-}
+});
 
 const styles = StyleSheet.create({
   half: {flexGrow: 1, flexBasis: '40%'},

@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {CHECKS} from '../../checks/CheckCatalog';
 import {MenuBand} from '../../kit/MenuBand';
@@ -31,7 +32,10 @@ export function HomeScreen({navigation}) {
   const traits = currentTraits(profile);
   const open = useGate();
   const goTo = (route) => () => navigation.navigate(route);
-  const start = (types, quick) => open((access) => access.canUse(profile.id), 'check', {types, profile, quick});
+  const start = useCallback(
+    (types, quick) => open((access) => access.canUse(profile.id), 'check', {types, profile, quick}),
+    [open, profile],
+  );
 
   const menu = [
     ['trends', 'chart-line', goTo('trends')],
@@ -62,7 +66,7 @@ export function HomeScreen({navigation}) {
         )}
         <Row wrap style={styles.tiles}>
           {bestSuitedFirst(CHECKS, traits, profile.concerns).map((check) => (
-            <CheckTile key={check.type} check={check} profileId={profile.id} onPress={() => start([check.type])} />
+            <CheckTile key={check.type} check={check} profileId={profile.id} onOpen={start} />
           ))}
         </Row>
         <Note testID="home-urgent" tone="alert" {...WORDING.urgent} />

@@ -79,7 +79,7 @@ export function ReportScreen({navigation}) {
   );
   return (
     <ScreenFrame title={WORDING.title} onBack={navigation.goBack}>
-      <ListPage header={header} data={rows} renderItem={renderRow} initialNumToRender={3} />
+      <ListPage header={header} data={rows} renderItem={renderRow} />
     </ScreenFrame>
   );
 }

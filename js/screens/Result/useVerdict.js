@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {KINDS} from '../../checks/CheckCatalog';
 import {useSessions} from '../../state/History';
 
@@ -8,14 +8,10 @@ const resultsBefore = ({takenAt}, sessions) =>
 /** A session's verdict, against as much of the history before it as its test wants to compare with. */
 export function useVerdict(session) {
   const {judge, hasBaseline} = KINDS[session.type];
-  const query = useMemo(
-    () => ({
-      profileId: session.profileId,
-      types: hasBaseline ? [session.type] : [],
-      isEnough: (found) => hasBaseline(session.result, resultsBefore(session, found)),
-    }),
+  const isEnough = useCallback(
+    (found) => hasBaseline(session.result, resultsBefore(session, found)),
     [session, hasBaseline],
   );
-  const {sessions} = useSessions(query);
+  const {sessions} = useSessions({profileId: session.profileId, types: hasBaseline ? [session.type] : [], isEnough});
   return useMemo(() => judge(session.result, resultsBefore(session, sessions)), [judge, session, sessions]);
 }

@@ -1,8 +1,7 @@
-import {memo, useMemo} from 'react';
+import {memo} from 'react';
 import {Panel} from '../../kit/Panel';
 import {TrendPlot} from '../../kit/TrendPlot';
 import {BodyText} from '../../kit/Typography';
-import {useSessions} from '../../state/History';
 import {WORDING} from './Wording';
 
 function pointsOf(sessions, pointOf) {
@@ -16,12 +15,10 @@ function pointsOf(sessions, pointOf) {
   return points.reverse();
 }
 
-export const CheckTrend = memo(function TrendOfCheck({check, profileId, since}) {
+export const CheckTrend = memo(function TrendOfCheck({check, allSessions}) {
   const {type, title, trend} = check;
-  const types = useMemo(() => [type], [type]);
-  const {sessions, complete} = useSessions({profileId, types, since});
-  // A chart of half the period would mislead, so it waits for all of it.
-  if (!complete || sessions.length === 0) {
+  const sessions = allSessions.filter((session) => session.type === type);
+  if (sessions.length === 0) {
     return null;
   }
   return (

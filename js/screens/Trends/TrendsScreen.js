@@ -15,6 +15,7 @@ import {HistoryRow} from './HistoryRow';
 import {WORDING} from './Wording';
 
 const CHARTED = CHECKS.filter((check) => check.trend);
+const CHARTED_TYPES = CHARTED.map((check) => check.type);
 const ROWS_AHEAD = 30;
 
 const renderRow = ({item}) => <HistoryRow session={item} />;
@@ -35,14 +36,16 @@ export function TrendsScreen({navigation}) {
   // The list loads older months only as it is scrolled towards them.
   const [rowsWanted, setRowsWanted] = useState(ROWS_AHEAD);
   const isEnough = useCallback((found) => found.length >= rowsWanted, [rowsWanted]);
-  const {sessions, complete} = useSessions({profileId, types: ALL_TYPES, since, isEnough});
+  const listed = useSessions({profileId, types: ALL_TYPES, since, isEnough});
+  const charted = useSessions({profileId, types: CHARTED_TYPES, since});
+  // A chart of half the period would mislead, and rows shown before the charts would jump from under a finger.
+  const sessions = charted.complete ? listed.sessions : [];
 
   const header = (
     <>
       <RangeChoice testID="trends-range" value={range} onChange={(trendRange) => changeSettings({trendRange})} />
-      {CHARTED.map((check) => (
-        <CheckTrend key={check.type} check={check} profileId={profileId} since={since} />
-      ))}
+      {charted.complete &&
+        CHARTED.map((check) => <CheckTrend key={check.type} check={check} allSessions={charted.sessions} />)}
       {hasAny(sessions) ? (
         <>
           <PillButton
@@ -55,7 +58,7 @@ export function TrendsScreen({navigation}) {
           <Heading>{WORDING.history}</Heading>
         </>
       ) : (
-        complete && <NoTests profileId={profileId} />
+        charted.complete && listed.complete && <NoTests profileId={profileId} />
       )}
     </>
   );
@@ -66,7 +69,7 @@ export function TrendsScreen({navigation}) {
         header={header}
         data={sessions}
         renderItem={renderRow}
-        initialNumToRender={4}
+        initialNumToRender={1}
         onEndReached={() => setRowsWanted(sessions.length + ROWS_AHEAD)}
       />
     </ScreenFrame>

@@ -15,6 +15,7 @@ const ALWAYS_LOADED = [PART.settings, PART.calibration, PART.entitlement, PART.b
 export function createVault(storage, otherTabs) {
   return create((set, get) => {
     let lastTurn = Promise.resolve();
+    const requested = new Set();
 
     function inTurn(work) {
       const turn = lastTurn.then(() => otherTabs.lockOut(work));
@@ -30,6 +31,16 @@ export function createVault(storage, otherTabs) {
       const readings = await readParts(storage, [...new Set(wanted)]);
       const folders = foldersOf([...keys, ...get().unsaved.map((job) => job.key)]);
       publish({status: 'ready', folders, ...withReadings(CLOSED_VAULT, readings)});
+    }
+
+    // What a screen's components ask for together is read, and rendered, once.
+    async function readRequested() {
+      const missing = [...requested].filter((key) => !(key in get().stored));
+      requested.clear();
+      if (missing.length > 0) {
+        const readings = await readParts(storage, missing);
+        publish(withReadings(get(), readings));
+      }
     }
 
     async function isOrphan({key, createsOwner}) {
@@ -81,14 +92,10 @@ export function createVault(storage, otherTabs) {
       /** Loads, or loads again. Only a first load can leave the vault `failed`. */
       open: () => inTurn(readAgain).catch(() => set(({status}) => ({status: status === 'ready' ? status : 'failed'}))),
 
-      load: (keys) =>
-        inTurn(async () => {
-          const missing = keys.filter((key) => !(key in get().stored));
-          if (missing.length > 0) {
-            const readings = await readParts(storage, missing);
-            publish(withReadings(get(), readings));
-          }
-        }),
+      load(keys) {
+        keys.forEach((key) => requested.add(key));
+        return inTurn(readRequested);
+      },
 
       /** Resolves once it is stored, or `saveTrouble` says why not. A change to a profile that is gone is dropped. */
       async change(key, change, {createsOwner = false} = {}) {

@@ -1,7 +1,7 @@
 import '../../../../jest/FakePhone';
 import fc from 'fast-check';
 import {profileValues} from '../../../../jest/SampleHistory';
-import {walkHistory} from '../../HistoryRules';
+import {partsInRange, walkHistory} from '../../HistoryRules';
 import {PART} from '../PartLayout';
 import {createVault} from '../Vault';
 
@@ -60,7 +60,7 @@ const save = (vault, session) =>
 async function reopen(disk) {
   const vault = launch(disk);
   await vault().open();
-  const walk = () => walkHistory(vault(), {profileId: 'sam', types: ['reading']});
+  const walk = () => walkHistory(partsInRange(vault(), {profileId: 'sam', types: ['reading']}), {});
   await vault().load(walk().missing);
   return {
     ids: walk()
