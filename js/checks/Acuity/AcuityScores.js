@@ -10,8 +10,7 @@ import {measureEye} from './AdviceRules';
 import {ScalePicture} from './ScalePicture';
 import {lineText, logMarText, scoreText, WORDING} from './Wording';
 
-export const lineRows = (lineCorrect) =>
-  lineCorrect.map((count, line) => [`20/${DENOMINATORS[line]}`, lineText(count)]);
+const lineRows = (lineCorrect) => lineCorrect.map((count, line) => [`20/${DENOMINATORS[line]}`, lineText(count)]);
 
 export const conditionsText = (corrected) => `${WORDING.conditions}, ${correctionText(corrected)}`;
 

@@ -1,4 +1,4 @@
-import {LETTERS_PER_LINE, NOT_REACHED, NOT_TESTABLE} from './AcuityRules';
+import {DENOMINATORS, LETTERS_PER_LINE, NOT_REACHED, NOT_TESTABLE} from './AcuityRules';
 
 export const WORDING = {
   title: 'Sharpness',
@@ -33,6 +33,7 @@ export const WORDING = {
   scale: {blurrier: 'Blurrier', usual: 'Usual range', right: 'Right', left: 'Left'},
   scaleLabel: 'Each eye on a scale from 20/200, blurriest, to 20/20, sharpest. The usual range is 20/30 to 20/20.',
   detail: 'Line by line',
+  counts: `Letters right of ${LETTERS_PER_LINE}`,
   trendNote: '▼ worse than the line above it. ▲ that line or better.',
 
   verdicts: {
@@ -75,4 +76,12 @@ export function lineText(count) {
     return 'not reached';
   }
   return count === NOT_TESTABLE ? 'not testable' : `${count} of ${LETTERS_PER_LINE}`;
+}
+
+/** All eight lines in one run of text. Those left out were not reached. */
+export function countsText(lineCorrect) {
+  const lineOf = (count, line) =>
+    `${count === NOT_TESTABLE ? lineText(count) : count}\u00a0at\u00a020/${DENOMINATORS[line]}`;
+  const lines = lineCorrect.flatMap((count, line) => (count === NOT_REACHED ? [] : [lineOf(count, line)]));
+  return `${lines.join(', ')}${lineCorrect.includes(NOT_REACHED) ? '; others not reached' : ''}`;
 }

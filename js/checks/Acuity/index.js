@@ -2,10 +2,10 @@ import {EYE_NAME, EYES} from '../EyeNames';
 import {isCount, isEyeList, isListOf} from '../ShapeRules';
 import {DENOMINATORS, LETTERS_PER_LINE, logMarOf, NOT_REACHED, NOT_TESTABLE, scoreEye, wasRead} from './AcuityRules';
 import {AcuityRun} from './AcuityRun';
-import {AcuityDetail, AcuityScores, conditionsText, lineRows} from './AcuityScores';
+import {AcuityDetail, AcuityScores, conditionsText} from './AcuityScores';
 import {baselineFor, measureEye} from './AdviceRules';
 import {judgeAcuity} from './Verdict';
-import {logMarText, scoreText, WORDING} from './Wording';
+import {countsText, logMarText, scoreText, WORDING} from './Wording';
 
 const ONE_LINE = 0.1;
 
@@ -24,10 +24,9 @@ function eyeRows({eyes}, eye) {
     return [[EYE_NAME[eye], WORDING.notTested]];
   }
   const score = measureEye(entry);
-  const lines = lineRows(entry.lineCorrect).map((row) => row.join(': '));
   return [
     [EYE_NAME[eye], `${scoreText(score)} (fitted ${logMarText(score)})`],
-    [`${EYE_NAME[eye]}, letters right`, lines.join('; ')],
+    [WORDING.counts, countsText(entry.lineCorrect)],
   ];
 }
 

@@ -1,7 +1,7 @@
 import {randomLcg} from 'd3-random';
 import {blankLines, dealLetters, letterHeightMm, nextLine, NOT_TESTABLE, scoreEye} from '../AcuityRules';
 import {fitLogMar} from '../FitRules';
-import {scoreText} from '../Wording';
+import {countsText, scoreText} from '../Wording';
 
 const screenOf = (pxPerMm, widthPx = 1179) => blankLines({pxPerMm, widthPx});
 
@@ -65,4 +65,10 @@ test('the fit uses counts only: a line that was not read is no zero', () => {
   expect(fitLogMar([...read, null, null])).toBeCloseTo(0.25, 2);
   expect(fitLogMar([...read, NOT_TESTABLE, NOT_TESTABLE])).toBe(fitLogMar([...read, null, null]));
   expect(fitLogMar([...read, 0, 0])).toBeGreaterThan(fitLogMar([...read, null, null]));
+});
+
+test('a report tells a count of 0 from a line not reached and one not testable', () => {
+  expect(countsText([4, 0, null, null, null, null, null, NOT_TESTABLE]).replace(/\s/g, ' ')).toBe(
+    '4 at 20/200, 0 at 20/100, not testable at 20/20; others not reached',
+  );
 });
