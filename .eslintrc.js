@@ -18,6 +18,7 @@ const DEVICE_LIBRARIES = [
   '@notifee/*',
   '@react-native-async-storage/*',
   '@react-native-community/netinfo',
+  '@sayem314/*',
   '@vladmandic/*',
   'react-native-fs',
   'react-native-html-to-pdf',

@@ -4,6 +4,7 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   '@bam.tech',
   '@notifee',
+  '@sayem314',
   'd3-[^/]*',
   'internmap',
 ];

@@ -87,3 +87,15 @@ test('two tabs keep each other’s results, and see them', async ({page, context
   await expect(shown(page, 'home-last-reading')).toContainText('12 pt');
   expect(await storedSessions(page)).toHaveLength(2);
 });
+
+test('a double tap on a dialog does not answer the test beneath it, and Back closes only the dialog', async ({
+  page,
+}) => {
+  await tap(page, 'home-open-reading', 'check-start', 'go-back');
+  await shown(page, 'question-no').dblclick();
+  await tap(page, 'go-back');
+  await page.goBack();
+  await expect(shown(page, 'question-no')).toHaveCount(0);
+  await expect(shown(page, 'reading-none')).toHaveCount(1);
+  expect(await storedSessions(page)).toEqual([]);
+});

@@ -71,8 +71,8 @@ test('a draft outlasts being offline and a restart; a reply with no urgency fail
   page,
   context,
 }) => {
-  await prepare(page);
   await context.setOffline(true);
+  await prepare(page);
   await tap(page, 'scan-send', 'question-yes');
   await expect(shown(page, 'scan-offline')).toContainText('Needs connection');
   await context.setOffline(false);

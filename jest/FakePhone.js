@@ -7,6 +7,7 @@ Object.defineProperty(require('react-native'), 'InteractionManager', {value: und
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({activate: jest.fn(), deactivate: jest.fn()}));
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
 jest.mock('react-native-html-to-pdf', () => ({
   generatePDF: jest.fn(async ({fileName}) => {

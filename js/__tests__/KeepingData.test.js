@@ -29,6 +29,7 @@ test('format version 1 opens whole', async () => {
   expectText('home-last-blink', '9 a minute');
   await tap('home-open-coach');
   expectText('coach-assistant', 'Ask at an eye exam.');
+  expect(screen.getByTestId('coach-input')).toHaveDisplayValue('And at night?');
   await tap('go-back', 'home-open-scan');
   expect(isShown('scan-draft')).toBe(true);
   await tap('go-back', 'home-open-trends', 'history-open');

@@ -11,11 +11,12 @@ import {
   type,
   wait,
 } from '../../jest/AppDriver';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {fakeAi} from '../../jest/FakeAiClient';
 import {dailySessions, historyValues, planValues, profileValues, storedValue} from '../../jest/SampleHistory';
 import {disk} from '../device/ImageStore/__tests__/FakeDisk';
 import {storage} from '../device/Storage';
+import {appState} from '../state/AppStore';
 import {billing} from '../state/Subscription';
 
 const storedThread = () => storedData(/thread/);
@@ -86,6 +87,8 @@ test('nothing is sent before the person agrees, and what they typed stays', asyn
   type('coach-input', 'Is this normal?');
   await tap('coach-send', 'question-no');
   expect(fakeAi.coach).not.toHaveBeenCalled();
+  await relaunch();
+  await tap('home-open-coach');
   expect(screen.getByTestId('coach-input')).toHaveDisplayValue('Is this normal?');
 });
 
@@ -129,6 +132,7 @@ test('2,001 characters are refused beside the box, and kept', async () => {
   await launchOnboarded(planValues());
   await tap('home-open-coach');
   type('coach-input', 'a'.repeat(2001));
+  await wait();
   expectText('coach-input-error', '2001 characters');
   expect(screen.getByTestId('coach-send')).toBeDisabled();
 });
@@ -150,7 +154,7 @@ test('a scan is stored as a failure while it is pending, and its reply is droppe
   expect(isShown('scan-pending')).toBe(true);
   expect(await storedSessions()).toMatchObject([{result: {status: 'failed', errorCode: 'interrupted'}}]);
 
-  await tap('scan-save', 'home-open-settings', 'settings-erase', 'question-yes');
+  await tap('go-back', 'home-open-settings', 'settings-erase', 'question-yes');
   await release();
   expect(isShown('onboarding-name')).toBe(true);
   expect([await storage.getAllKeys(), disk.files()]).toEqual([[], []]);
@@ -163,4 +167,36 @@ test('a routine scan is never an all-clear, and deleting it removes its picture'
   expect(screen.getByText(/not an all-clear/)).toBeOnTheScreen();
   await tap('scan-save', 'home-open-trends', 'history-open', 'scan-delete', 'question-yes');
   expect([await storedSessions(), disk.files()]).toEqual([[], []]);
+});
+
+test('an answer that comes after the scan was left shows on Home', async () => {
+  await launchOnboarded(planValues());
+  const release = holdReplies();
+  await photographEye();
+  await tap('scan-send', 'question-yes', 'go-back');
+  expectText('home-scan', 'Waiting for the answer');
+  await release();
+  expectText('home-scan', 'Urgency: routine');
+});
+
+test('after a lapse the thread can be read, and sending leads to the paywall', async () => {
+  const thread = [{id: 'a', role: 'assistant', text: 'Rest your eyes.'}];
+  await launchOnboarded({...planValues('2027-01-01T00:00:00.000Z'), 'profile/sam/thread': storedValue(thread)});
+  await tap('home-open-coach');
+  expectText('coach-assistant', 'Rest your eyes.');
+  type('coach-input', 'More?');
+  await tap('coach-send');
+  expect([isShown('paywall'), fakeAi.coach.mock.calls]).toEqual([true, []]);
+});
+
+test('a test closes when its profile is deleted elsewhere', async () => {
+  await launchOnboarded({
+    ...planValues(),
+    ...profileValues('kid', {name: 'Kid', createdAt: '2021-01-01T00:00:00.000Z'}),
+  });
+  await tap('home-open-profiles', 'profile-1', 'home-open-reading', 'check-start');
+  await storage.removeItem('profile/kid/details');
+  await act(() => appState().open());
+  await wait(600);
+  expectText('home-open-profiles', 'Sam');
 });

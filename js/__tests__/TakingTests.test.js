@@ -3,6 +3,7 @@ import {
   expectText,
   faceCamera,
   isShown,
+  launch,
   launchOnboarded,
   lettersShown,
   readLines,
@@ -15,6 +16,7 @@ import {
   testRightEye,
   wait,
 } from '../../jest/AppDriver';
+import KeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {profileValues} from '../../jest/SampleHistory';
 import {requestCameraAccess} from '../device/FaceCamera';
@@ -112,6 +114,8 @@ test('missing only the control passes with a warning, and the plates can be look
   await tap('result-plates');
   const [{result}] = await storedSessions();
   expectText('review-answers', `The number${result.answers[0]}Your answerNothing seen`);
+  await tap('result-save');
+  expectText('home-last-color', 'may be unreliable');
 });
 
 test('a drag marks every Amsler cell that it crosses', async () => {
@@ -194,4 +198,31 @@ describe('the quick check', () => {
     await tap('check-skip');
     expect([isShown('result-color'), isShown('result-blink')]).toEqual([true, false]);
   });
+});
+
+test('a card that was never adjusted gives no pass, until it is', async () => {
+  await launch(profileValues('sam'));
+  await tap('home-open-reading', 'calibration-save', 'check-start', 'reading-8');
+  expectText('result-band', 'not calibrated');
+  await tap('result-save', 'home-open-settings', 'settings-recalibrate', 'calibration-save', 'go-back');
+  await testRightEye([5, 5, 5, 5, 5, 5, 5, 5]);
+  expectText('result-band', 'not calibrated');
+  await tap(
+    'result-save',
+    'home-open-settings',
+    'settings-recalibrate',
+    'calibration-larger',
+    'calibration-save',
+    'go-back',
+  );
+  await tap('home-open-reading', 'check-start', 'reading-8');
+  expectText('result-band', 'Small print is comfortable');
+});
+
+test('the screen stays awake while the blink camera is on, and no longer', async () => {
+  await launchOnboarded();
+  await tap('home-open-blink');
+  expect([KeepAwake.activate.mock.calls, KeepAwake.deactivate.mock.calls]).toEqual([[[]], []]);
+  await tap('go-back');
+  expect(KeepAwake.deactivate).toHaveBeenCalledTimes(1);
 });

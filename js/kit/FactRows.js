@@ -7,8 +7,8 @@ import {BodyText} from './Typography';
 export function FactRows({rows, testID}) {
   return (
     <View testID={testID}>
-      {rows.map(([label, value]) => (
-        <View key={label} style={styles.row}>
+      {rows.map(([label, value], place) => (
+        <View key={place} style={styles.row}>
           <BodyText soft>{label}</BodyText>
           <BodyText>{value}</BodyText>
         </View>

@@ -24,6 +24,13 @@ export function GlowTile({icon, title, tone = 'plain', children, style, ...rest}
 }
 
 const styles = StyleSheet.create({
-  tile: {gap: SPACE.xs, padding: SPACE.m, backgroundColor: COLOR.page, borderRadius: RADIUS.key},
+  tile: {
+    gap: SPACE.xs,
+    padding: SPACE.m,
+    backgroundColor: COLOR.page,
+    borderRadius: RADIUS.key,
+    borderWidth: 1,
+    borderColor: COLOR.rule,
+  },
   title: {flexGrow: 1},
 });

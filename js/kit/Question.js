@@ -1,18 +1,22 @@
+import {useLayoutEffect} from 'react';
 import {Modal, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {Dialog} from 'react-native-paper';
+import {useSystemBack} from '../device/SystemBack';
 import {COLOR} from '../look/Palette';
 import {RADIUS, SPACE} from '../look/Spacing';
 import {PillButton} from './PillButton';
-import {TapShield} from './TapGuard';
+import {raiseShield, TapShield} from './TapGuard';
 import {BodyText, Heading} from './Typography';
 
 /** A yes-or-no dialog. `wording` is `{title, text, yes, no}`. The Modal keeps keyboard focus inside it. */
 export function Question({wording, danger, busy, error, onYes, onNo}) {
   const room = {maxHeight: 0.8 * useWindowDimensions().height};
+  useSystemBack(onNo);
+  useLayoutEffect(() => raiseShield, []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={wording.title} onRequestClose={onNo}>
       <Dialog visible dismissable={false} style={styles.dialog}>
-        <ScrollView style={room} contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={room} contentContainerStyle={styles.content}>
           <Heading>{wording.title}</Heading>
           <BodyText>{wording.text}</BodyText>
           {error && (

@@ -1,5 +1,6 @@
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {create} from 'zustand';
 
 const SETTLE_MS = 250;
 
@@ -34,3 +35,10 @@ export function TapShield() {
   }, []);
   return up && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />;
 }
+
+const useTimesRaised = create(() => 0);
+
+/** For a tap that uncovers other controls: closing a dialog, going back, or replacing its own button. */
+export const raiseShield = () => useTimesRaised.setState((times) => times + 1, true);
+
+export const AppShield = () => <TapShield key={useTimesRaised()} />;

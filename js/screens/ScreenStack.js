@@ -1,8 +1,10 @@
 import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useSystemBack} from '../device/SystemBack';
+import {raiseShield} from '../kit/TapGuard';
 import {COLOR} from '../look/Palette';
+import {useProfiles} from '../state/People';
 import {RecalibrateScreen} from './Calibration/RecalibrateScreen';
 import {LookAwayScreen} from './Care/LookAwayScreen';
 import {CheckScreen} from './Check/CheckScreen';
@@ -24,17 +26,35 @@ const OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 // A swipe from the edge is too like marking the grid or dragging the card.
 const NO_SWIPE = {gestureEnabled: false};
 
+const ownerOfRoute = ({params = {}}) => params.profile?.id ?? (params.sessions?.[0] ?? params.scan)?.profileId;
+
+/** Closes the screens of a profile that has been deleted, here or in another tab. */
+function useOrphanSweep(container) {
+  const profiles = useProfiles();
+  useEffect(() => {
+    const state = container.isReady() && container.getRootState();
+    const orphan = state
+      ? state.routes.findIndex((route) => ownerOfRoute(route) && !profiles.some(({id}) => id === ownerOfRoute(route)))
+      : -1;
+    if (orphan > 0) {
+      container.reset({...state, index: orphan - 1, routes: state.routes.slice(0, orphan)});
+    }
+  }, [container, profiles]);
+}
+
 export function ScreenStack() {
   const container = useNavigationContainerRef();
   const [awayFromHome, setAwayFromHome] = useState(false);
   useSystemBack(awayFromHome && container.goBack);
+  useOrphanSweep(container);
+
+  function onMove({index}) {
+    setAwayFromHome(index > 0);
+    raiseShield();
+  }
+
   return (
-    <NavigationContainer
-      ref={container}
-      theme={THEME}
-      documentTitle={{enabled: false}}
-      onStateChange={({index}) => setAwayFromHome(index > 0)}
-    >
+    <NavigationContainer ref={container} theme={THEME} documentTitle={{enabled: false}} onStateChange={onMove}>
       <Stack.Navigator screenOptions={OPTIONS}>
         <Stack.Screen name="home" component={HomeScreen} />
         <Stack.Screen name="check" component={CheckScreen} options={NO_SWIPE} />

@@ -8,6 +8,7 @@ import {usePart} from './usePart';
 import {PART} from './vault/PartLayout';
 
 const KEPT_MESSAGES = 200;
+const LONGEST_UNSENT = 100000;
 const CONTEXT = {results: 20, messages: 10};
 
 const newMessage = (fields) => ({id: uuid.v4(), createdAt: new Date().toISOString(), ...fields});
@@ -19,6 +20,12 @@ const changeThread = (profileId, change) =>
   });
 
 export const useThread = (profileId) => usePart(PART.thread(profileId));
+
+/** What has been typed and not sent yet. */
+export const useUnsentQuestion = (profileId) => usePart(PART.question(profileId));
+
+export const keepUnsentQuestion = (profileId, text) =>
+  appState().change(PART.question(profileId), () => text.slice(0, LONGEST_UNSENT) || undefined);
 
 export const clearThread = (profileId) => changeThread(profileId, () => []);
 

@@ -38,7 +38,7 @@ export function AcuityRun({person, ruler, quick, onBegin, onFinish, onSkip}) {
       person={person}
       promptTestID="acuity-eye"
       onBegin={onBegin}
-      onFinish={(eyes) => onFinish({corrected, eyes})}
+      onFinish={(eyes) => onFinish({corrected, unmatched: ruler.unmatched, eyes})}
       renderEye={(eye, done) => (
         <EyeChart
           eye={eye}

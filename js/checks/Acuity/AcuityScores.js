@@ -3,7 +3,7 @@ import {FactRows} from '../../kit/FactRows';
 import {Row} from '../../kit/Row';
 import {ScoreFigure} from '../../kit/ScoreFigure';
 import {BodyText} from '../../kit/Typography';
-import {correctionText} from '../CorrectionChoice';
+import {conditionsText} from '../Conditions';
 import {EYE_NAME, EYES} from '../EyeNames';
 import {DENOMINATORS} from './AcuityRules';
 import {measureEye} from './AdviceRules';
@@ -11,8 +11,6 @@ import {ScalePicture} from './ScalePicture';
 import {lineText, logMarText, scoreText, WORDING} from './Wording';
 
 const lineRows = (lineCorrect) => lineCorrect.map((count, line) => [`20/${DENOMINATORS[line]}`, lineText(count)]);
-
-export const conditionsText = (corrected) => `${WORDING.conditions}, ${correctionText(corrected)}`;
 
 export function AcuityScores({result}) {
   const measured = result.eyes.map(measureEye);
@@ -34,7 +32,7 @@ export function AcuityScores({result}) {
       </Row>
       <ScalePicture eyes={measured} />
       <BodyText size="small" centered soft>
-        {conditionsText(result.corrected)}
+        {conditionsText(WORDING.conditions, result)}
       </BodyText>
     </>
   );

@@ -17,7 +17,9 @@ const isWorseThan = (line, {denominator, screenLimited}) =>
 /** The same eye's record in the last comparable run. `earlier` holds results, newest first. */
 export function baselineFor(eye, corrected, earlier) {
   const isComparable = (entry) => entry.eye === eye && !scoreEye(entry.lineCorrect).screenLimited;
-  return earlier.find((run) => run.corrected === corrected && run.eyes.some(isComparable))?.eyes.find(isComparable);
+  return earlier
+    .find((run) => run.corrected === corrected && !run.unmatched && run.eyes.some(isComparable))
+    ?.eyes.find(isComparable);
 }
 
 export function assessAcuity({corrected, eyes}, earlier) {

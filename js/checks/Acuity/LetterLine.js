@@ -14,7 +14,14 @@ export function LetterLine({letters, denominator, ruler: {pxPerMm, pointsPerMm},
   const pixel = pointsPerMm / pxPerMm;
   const top = Math.round((height - size) / 2 / pixel) * pixel;
   return (
-    <View testID="acuity-line" role="img" accessible aria-label={WORDING.lineLabel} style={styles.chart}>
+    <View
+      testID="acuity-line"
+      accessibilityIgnoresInvertColors
+      role="img"
+      accessible
+      aria-label={WORDING.lineLabel}
+      style={styles.chart}
+    >
       <Svg width={width} height={height}>
         {letters.map((letter, place) => (
           <Path

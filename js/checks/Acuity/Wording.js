@@ -1,3 +1,4 @@
+import {UNMATCHED_VERDICT} from '../Conditions';
 import {DENOMINATORS, LETTERS_PER_LINE, NOT_REACHED, NOT_TESTABLE} from './AcuityRules';
 
 export const WORDING = {
@@ -40,6 +41,7 @@ export const WORDING = {
     poor: {tone: 'alert', band: 'Well below the usual range', advice: 'Book an eye exam soon: today, if this is new.'},
     reduced: {tone: 'caution', band: 'Below the usual range', advice: 'Book an eye exam to find the cause.'},
     unequal: {tone: 'caution', band: 'The two eyes differ', advice: 'Book an eye exam to find out why.'},
+    unmatched: UNMATCHED_VERDICT,
     undecided: {
       tone: 'caution',
       band: 'This screen can’t tell',

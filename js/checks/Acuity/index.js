@@ -1,8 +1,9 @@
+import {conditionsText} from '../Conditions';
 import {EYE_NAME, EYES} from '../EyeNames';
 import {isCount, isEyeList, isListOf} from '../ShapeRules';
 import {DENOMINATORS, LETTERS_PER_LINE, logMarOf, NOT_REACHED, NOT_TESTABLE, scoreEye, wasRead} from './AcuityRules';
 import {AcuityRun} from './AcuityRun';
-import {AcuityDetail, AcuityScores, conditionsText} from './AcuityScores';
+import {AcuityDetail, AcuityScores} from './AcuityScores';
 import {baselineFor, measureEye} from './AdviceRules';
 import {judgeAcuity} from './Verdict';
 import {countsText, logMarText, scoreText, WORDING} from './Wording';
@@ -53,7 +54,7 @@ export const acuityCheck = {
   judge: judgeAcuity,
   hasBaseline: ({corrected, eyes}, earlier) => eyes.every(({eye}) => baselineFor(eye, corrected, earlier)),
   reportRows: (result) => [
-    ['Conditions', conditionsText(result.corrected)],
+    ['Conditions', conditionsText(WORDING.conditions, result)],
     ...EYES.flatMap((eye) => eyeRows(result, eye)),
   ],
   trend: {

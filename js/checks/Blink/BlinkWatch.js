@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {FaceCamera} from '../../device/FaceCamera';
+import {useStayAwake} from '../../device/StayAwake';
 import {StepButtons} from '../../kit/InstructionStep';
 import {Note} from '../../kit/Note';
 import {Page} from '../../kit/Page';
@@ -13,6 +14,8 @@ import {PRIVACY, WORDING} from './Wording';
 
 export function BlinkWatch({seconds, skip, onBegin, onFinish, onFailure}) {
   const {stage, sight, blinks, secondsLeft, start, onOpenness} = useBlinkCount(seconds, onFinish);
+  // Nobody touches the screen for a minute, which is longer than many phones wait before locking.
+  useStayAwake();
   const counting = stage === 'counting';
 
   function begin() {

@@ -15,7 +15,7 @@ export const WORDING = {
     denied: {title: 'The camera is not allowed', text: 'Blinks can’t be counted without it, so nothing was saved.'},
     unavailable: {
       title: 'The camera could not start',
-      text: 'This device has no front camera we can use, or another app has it. In a browser, the page must be on https. Nothing was saved.',
+      text: 'This device has no front camera we can use, or another app has it. In a browser, the page must be on https, and online to fetch the face detector. Nothing was saved.',
     },
   },
   openSettings: 'Open settings',

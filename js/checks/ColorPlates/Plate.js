@@ -9,7 +9,14 @@ const CENTRE = PLATE_SIZE / 2;
 // One path a colour, keyed by position, so that the next plate reuses the same native views.
 export const Plate = memo(function PlateDots({layers, size, testID}) {
   return (
-    <View testID={testID} role="img" accessible aria-label={WORDING.plateLabel} style={styles.plate}>
+    <View
+      testID={testID}
+      accessibilityIgnoresInvertColors
+      role="img"
+      accessible
+      aria-label={WORDING.plateLabel}
+      style={styles.plate}
+    >
       <Svg width={size} height={size} viewBox={`0 0 ${PLATE_SIZE} ${PLATE_SIZE}`}>
         <Circle cx={CENTRE} cy={CENTRE} r={CENTRE} fill={PLATE_GROUND} />
         {layers.map(({color, path}, layer) => (

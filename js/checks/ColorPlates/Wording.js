@@ -10,7 +10,7 @@ export const WORDING = {
     ['brightness-7', 'Turn the brightness up, and keep out of direct sun.'],
     [
       'weather-night',
-      'Turn off night mode, True Tone, vivid colour, forced dark and colour filters. Take off tinted glasses.',
+      'Turn off night mode, True Tone, vivid colour, forced dark, inversion and colour filters. Take off tinted glasses.',
     ],
     isChild
       ? ['account-child', 'Your child says or traces the number with both eyes open, and you tap it.']

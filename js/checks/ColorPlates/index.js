@@ -25,7 +25,8 @@ export const colorCheck = {
     Number.isInteger(seed) &&
     isListOf(answers, isPlateNumber, PLATE_COUNT) &&
     isListOf(given, (number) => number === null || isPlateNumber(number), PLATE_COUNT),
-  summarize: ({correct}) => `${WORDING.score(correct)} plates`,
+  summarize: ({correct, controlMissed}) =>
+    `${WORDING.score(correct)} plates${controlMissed ? ', may be unreliable' : ''}`,
   judge({band, controlMissed}) {
     const verdict = WORDING.verdicts[band];
     return {

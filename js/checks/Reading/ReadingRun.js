@@ -31,7 +31,7 @@ export function ReadingRun({person, ruler, onBegin, onFinish}) {
       </InstructionStep>
     );
   }
-  const choose = (smallestPt) => () => onFinish({corrected, smallestPt});
+  const choose = (smallestPt) => () => onFinish({corrected, unmatched: ruler.unmatched, smallestPt});
   return (
     <Page>
       <Heading size="lead">{WORDING.prompt}</Heading>

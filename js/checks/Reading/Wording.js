@@ -22,7 +22,7 @@ export const WORDING = {
     largePrint: {
       tone: 'caution',
       band: 'Small print is hard',
-      advice: 'Book an eye exam. After about 40, most people need reading glasses.',
+      advice: 'Book an eye exam to find the cause.',
     },
     none: {tone: 'alert', band: 'Even large print is hard', advice: 'Book an eye exam soon: today, if this is new.'},
   },

@@ -1,10 +1,8 @@
 import {ScoreFigure} from '../../kit/ScoreFigure';
-import {correctionText} from '../CorrectionChoice';
+import {conditionsText, UNMATCHED_VERDICT} from '../Conditions';
 import {readingLevel} from './ReadingRules';
 import {ReadingRun} from './ReadingRun';
 import {WORDING} from './Wording';
-
-const conditionsText = (corrected) => `${WORDING.conditions}, ${correctionText(corrected)}`;
 
 export const readingCheck = {
   type: 'reading',
@@ -20,17 +18,18 @@ export const readingCheck = {
       testID="result-reading"
       label={WORDING.scoreLabel}
       value={WORDING.size(result.smallestPt)}
-      remark={conditionsText(result.corrected)}
+      remark={conditionsText(WORDING.conditions, result)}
     />
   ),
   isResult: ({smallestPt}) => smallestPt === null || Number.isInteger(smallestPt),
   summarize: ({smallestPt}) => WORDING.size(smallestPt),
-  judge({smallestPt}) {
-    const verdict = WORDING.verdicts[readingLevel(smallestPt)];
+  judge({smallestPt, unmatched}) {
+    const found = WORDING.verdicts[readingLevel(smallestPt)];
+    const verdict = unmatched && found.tone === 'good' ? UNMATCHED_VERDICT : found;
     return {...verdict, meaning: [WORDING.meaning], advice: [verdict.advice]};
   },
-  reportRows: ({corrected, smallestPt}) => [
-    ['Conditions', conditionsText(corrected)],
-    [WORDING.scoreLabel, WORDING.size(smallestPt)],
+  reportRows: (result) => [
+    ['Conditions', conditionsText(WORDING.conditions, result)],
+    [WORDING.scoreLabel, WORDING.size(result.smallestPt)],
   ],
 };

@@ -1,7 +1,8 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
+import Cropper from 'react-easy-crop';
 import {StyleSheet, View} from 'react-native';
 import {drawWithin} from './Canvas.web';
-import {FRAME_EDGE, SCAN_QUALITY, THUMBNAIL_EDGE, asPhotoError, withoutExif} from './PhotoRules';
+import {FRAME_EDGE, SCAN_QUALITY, THUMBNAIL_EDGE, withoutExif} from './PhotoRules';
 
 const MAX_ZOOM = 8;
 const ZOOM_STEP = 1.25;
@@ -12,24 +13,11 @@ function encode(canvas, area, edge) {
   return withoutExif(base64);
 }
 
-export function PhotoCropper({photo, onCropped, onCancel, onFailure, renderControls}) {
+export function PhotoCropper({photo, onCropped, onCancel, renderControls}) {
   const {canvas, preview} = photo;
-  const [Cropper, setCropper] = useState(null);
   const [offset, setOffset] = useState({x: 0, y: 0});
   const [zoom, setZoom] = useState(1);
   const area = useRef({width: canvas.width, height: canvas.height});
-  const fail = useEffectEvent((error) => onFailure(asPhotoError(error)));
-
-  useEffect(() => {
-    let shown = true;
-    import(/* webpackChunkName: "cropper" */ 'react-easy-crop').then(
-      (library) => setCropper(() => library.default),
-      (error) => shown && fail(error),
-    );
-    return () => {
-      shown = false;
-    };
-  }, []);
 
   const zoomBy = (factor) => setZoom((current) => Math.min(MAX_ZOOM, Math.max(1, current * factor)));
   const keepArea = (_percentages, {x, y, width, height}) => {
@@ -39,19 +27,17 @@ export function PhotoCropper({photo, onCropped, onCancel, onFailure, renderContr
   return (
     <>
       <View style={styles.stage} testID="photo-cropper">
-        {Cropper && (
-          <Cropper
-            image={preview}
-            aspect={canvas.width / canvas.height}
-            crop={offset}
-            zoom={zoom}
-            maxZoom={MAX_ZOOM}
-            keyboardStep={KEYBOARD_STEP}
-            onCropChange={setOffset}
-            onZoomChange={setZoom}
-            onCropAreaChange={keepArea}
-          />
-        )}
+        <Cropper
+          image={preview}
+          aspect={canvas.width / canvas.height}
+          crop={offset}
+          zoom={zoom}
+          maxZoom={MAX_ZOOM}
+          keyboardStep={KEYBOARD_STEP}
+          onCropChange={setOffset}
+          onZoomChange={setZoom}
+          onCropAreaChange={keepArea}
+        />
       </View>
       {renderControls({
         confirm: () =>

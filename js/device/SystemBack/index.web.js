@@ -1,5 +1,8 @@
 import {useEffect} from 'react';
 
+// As on Android, only the newest handler hears of it.
+const handlers = [];
+
 // Screens have no addresses, so one spare history entry stands ready for the browser's Back to use up.
 function keepSpareEntry() {
   if (!history.state?.spare) {
@@ -7,18 +10,23 @@ function keepSpareEntry() {
   }
 }
 
+window.addEventListener('popstate', () => {
+  if (handlers.length > 0) {
+    keepSpareEntry();
+    handlers.at(-1)();
+  }
+});
+
 /** Sends the browser's Back to `onBack`. With none, Back leaves the page as usual. */
 export function useSystemBack(onBack) {
   useEffect(() => {
     if (!onBack) {
       return undefined;
     }
-    const onPop = () => {
-      keepSpareEntry();
-      onBack();
-    };
     keepSpareEntry();
-    window.addEventListener('popstate', onPop);
-    return () => window.removeEventListener('popstate', onPop);
+    handlers.push(onBack);
+    return () => {
+      handlers.splice(handlers.indexOf(onBack), 1);
+    };
   }, [onBack]);
 }

@@ -7,10 +7,11 @@ import {Row, SHARE_ROW} from '../../kit/Row';
 import {TapShield} from '../../kit/TapGuard';
 import {BodyText, Heading} from '../../kit/Typography';
 import {useLargeText} from '../../kit/useLargeText';
+import {useSideways} from '../../kit/useSideways';
 import {COLOR} from '../../look/Palette';
 import {COLUMN, SPACE} from '../../look/Spacing';
 import {saveCalibration, useCalibration} from '../../state/Calibration';
-import {isPlausible, pxPerMmOf, screenWidthMm, startingCard} from '../../state/CalibrationRules';
+import {calibrationFault, isPlausible, pxPerMmOf, screenWidthMm, startingCard} from '../../state/CalibrationRules';
 import {SafeFrame} from '../shared/ScreenFrame';
 import {WORDING as SHARED} from '../shared/Wording';
 import {CardOutline} from './CardOutline';
@@ -23,9 +24,12 @@ const ROOM_BELOW_CARD = 780;
 
 function Guidance({reason, doubtedWidthMm}) {
   const large = useLargeText();
+  const sideways = useSideways();
   const inside = useWindowDimensions().height < ROOM_BELOW_CARD || large;
   const doubt = doubtedWidthMm && {title: WORDING.doubt.title, text: WORDING.doubt.text(doubtedWidthMm)};
-  const text = doubt ? doubt.text : [WORDING.reasons[reason], WORDING.how].filter(Boolean).join(' ');
+  const text = doubt
+    ? doubt.text
+    : [WORDING.reasons[reason], sideways ? SHARED.turnUpright : WORDING.how].filter(Boolean).join(' ');
   return (
     <View style={[styles.guidance, inside ? styles.inside : styles.below]} aria-live="polite">
       <Heading level={1} size={large ? 'small' : 'medium'} color={doubt && COLOR.amber}>
@@ -43,9 +47,10 @@ export function CardMatcher({reason, onBack, onSaved}) {
   const display = useDisplay();
   const calibration = useCalibration();
   const [initial] = useState(() => startingCard(calibration, display));
-  const {points, larger, smaller, panHandlers} = useCardSize(initial);
+  const {points, moved, larger, smaller, panHandlers} = useCardSize(initial);
   const [doubted, setDoubted] = useState(null);
   const pxPerMm = pxPerMmOf(points, display);
+  const startedFromGuess = Boolean(calibrationFault(calibration, display) || calibration.unadjusted);
   const doubting = doubted === points;
 
   function save() {
@@ -53,7 +58,7 @@ export function CardMatcher({reason, onBack, onSaved}) {
       setDoubted(points);
       return;
     }
-    saveCalibration({pxPerMm, display, unadjusted: points === initial && (!calibration || Boolean(reason))});
+    saveCalibration({pxPerMm, display, unadjusted: !moved && startedFromGuess});
     onSaved?.();
   }
 

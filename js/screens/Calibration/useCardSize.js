@@ -7,10 +7,11 @@ const PAGE_STEP = FINE_STEP ** 10;
 
 /** The card's long side in layout points, and the ways to change it: drag, buttons and keys. */
 export function useCardSize(initial) {
-  const [points, setPoints] = useState(initial);
+  const [adjusted, setAdjusted] = useState(null);
 
   const controls = useMemo(() => {
-    const scaleBy = (factor) => () => setPoints((current) => clampCard(current * factor));
+    const resize = (change) => setAdjusted((current) => clampCard(change(current ?? initial)));
+    const scaleBy = (factor) => () => resize((points) => points * factor);
     let pulled = 0;
     // PanResponder, because gesture-handler loses the start of a drag in a browser.
     const {panHandlers} = PanResponder.create({
@@ -24,11 +25,11 @@ export function useCardSize(initial) {
         const pull = dy + (x0 < Dimensions.get('window').width / 2 ? -dx : dx);
         const change = pull - pulled;
         pulled = pull;
-        setPoints((current) => clampCard(current + change));
+        resize((points) => points + change);
       },
     });
     return {panHandlers, scaleBy, larger: scaleBy(FINE_STEP), smaller: scaleBy(1 / FINE_STEP)};
-  }, []);
+  }, [initial]);
 
   const {larger, smaller, scaleBy, panHandlers} = controls;
   useKeyPresses(
@@ -45,5 +46,5 @@ export function useCardSize(initial) {
     },
     {repeats: true},
   );
-  return {points, larger, smaller, panHandlers};
+  return {points: adjusted ?? initial, moved: adjusted !== null, larger, smaller, panHandlers};
 }

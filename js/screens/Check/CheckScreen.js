@@ -1,6 +1,7 @@
 import {useCallback, useRef, useState} from 'react';
 import {KINDS} from '../../checks/CheckCatalog';
 import {useDisplay} from '../../device/Display';
+import {useSideways} from '../../kit/useSideways';
 import {useCalibration} from '../../state/Calibration';
 import {calibrationFault, rulerOf} from '../../state/CalibrationRules';
 import {newSession, saveSession} from '../../state/History';
@@ -8,6 +9,7 @@ import {currentTraits} from '../../state/People';
 import {CardMatcher} from '../Calibration/CardMatcher';
 import {SafeFrame, TitleBar} from '../shared/ScreenFrame';
 import {useLeaveGuard} from '../shared/useLeaveGuard';
+import {WORDING as SHARED} from '../shared/Wording';
 import {WORDING} from './Wording';
 
 function personOf(profile) {
@@ -18,6 +20,7 @@ function personOf(profile) {
 export function CheckScreen({navigation, route}) {
   const {types, profile, quick = false} = route.params;
   const display = useDisplay();
+  const sideways = useSideways();
   const calibration = useCalibration();
   const [place, setPlace] = useState(0);
   const [begun, setBegun] = useState(false);
@@ -56,7 +59,7 @@ export function CheckScreen({navigation, route}) {
         <SafeFrame>
           <TitleBar
             title={quick ? WORDING.part(title, place + 1, types.length) : title}
-            subtitle={profile.name}
+            subtitle={sideways ? `${profile.name}. ${SHARED.turnUpright}` : profile.name}
             backIcon="close"
             backLabel={WORDING.stop}
             onBack={navigation.goBack}
@@ -65,7 +68,7 @@ export function CheckScreen({navigation, route}) {
             // Answers given at one scale must not be mixed with those at another.
             key={calibration.pxPerMm}
             person={personOf(profile)}
-            ruler={rulerOf(calibration.pxPerMm, display)}
+            ruler={{...rulerOf(calibration.pxPerMm, display), unmatched: Boolean(calibration.unadjusted)}}
             quick={quick}
             onBegin={begin}
             onFinish={endPart}

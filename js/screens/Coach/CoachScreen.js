@@ -4,7 +4,15 @@ import {DestructiveButton} from '../../kit/DestructiveButton';
 import {Note} from '../../kit/Note';
 import {Page} from '../../kit/Page';
 import {PillButton} from '../../kit/PillButton';
-import {askCoach, clearThread, deliver, useThread} from '../../state/CoachThread';
+import {raiseShield} from '../../kit/TapGuard';
+import {
+  askCoach,
+  clearThread,
+  deliver,
+  keepUnsentQuestion,
+  useThread,
+  useUnsentQuestion,
+} from '../../state/CoachThread';
 import {usePendingIds} from '../../state/RelayCalls';
 import {ScreenFrame} from '../shared/ScreenFrame';
 import {useSendPermit} from '../shared/useSendPermit';
@@ -17,6 +25,7 @@ const MESSAGES_AT_A_TIME = 10;
 export function CoachScreen({navigation, route}) {
   const {profile} = route.params;
   const {loaded, value: thread = []} = useThread(profile.id);
+  const unsent = useUnsentQuestion(profile.id);
   const pendingIds = usePendingIds();
   const {permit, question} = useSendPermit('agreedToCoach', WORDING.whatLeaves);
   const [shown, setShown] = useState(MESSAGES_AT_A_TIME);
@@ -31,10 +40,10 @@ export function CoachScreen({navigation, route}) {
     }
   }
 
-  function send(text, sent) {
+  function send(text, sent = raiseShield) {
     permit(() => {
       askCoach(profile.id, text);
-      sent?.();
+      sent();
     });
   }
 
@@ -68,7 +77,9 @@ export function CoachScreen({navigation, route}) {
           />
         ))}
       </Page>
-      <Composer onSend={send} />
+      {unsent.loaded && (
+        <Composer initial={unsent.value} onType={(text) => keepUnsentQuestion(profile.id, text)} onSend={send} />
+      )}
       {question}
     </ScreenFrame>
   );

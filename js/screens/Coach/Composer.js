@@ -5,16 +5,20 @@ import {LabelledInput} from '../../kit/LabelledInput';
 import {Row} from '../../kit/Row';
 import {COLUMN, SPACE} from '../../look/Spacing';
 import {LONGEST_MESSAGE} from '../../services/AiReplyRules';
-import {useLeaveGuard} from '../shared/useLeaveGuard';
 import {WORDING} from './Wording';
 
 /** `onSend(text, sent)` calls `sent` once the text is safe in the thread; until then it stays in the box. */
-export function Composer({onSend}) {
-  const [typed, setTyped] = useState('');
+export function Composer({initial = '', onType, onSend}) {
+  const [typed, setTyped] = useState(initial);
   const text = typed.trim();
   const {length} = [...text];
   const tooLong = length > LONGEST_MESSAGE;
-  const leaveQuestion = useLeaveGuard(length > 0, WORDING.leave);
+
+  function change(next) {
+    setTyped(next);
+    onType(next);
+  }
+
   return (
     <Row style={styles.composer}>
       <View style={styles.box}>
@@ -25,7 +29,7 @@ export function Composer({onSend}) {
           value={typed}
           error={tooLong && WORDING.tooLong(length)}
           style={styles.input}
-          onChangeText={setTyped}
+          onChangeText={change}
         />
       </View>
       <IconKey
@@ -34,9 +38,8 @@ export function Composer({onSend}) {
         icon="send"
         label={WORDING.send}
         disabled={length === 0 || tooLong}
-        onPress={() => onSend(text, () => setTyped(''))}
+        onPress={() => onSend(text, () => change(''))}
       />
-      {leaveQuestion}
     </Row>
   );
 }

@@ -14,7 +14,6 @@ export const WORDING = {
   retry: 'Retry',
   whatLeaves:
     'Your question, your last 10 messages and summaries of your last 20 results go through the Eye Test relay to an AI model. The relay also gets your plan and a random install number. No name is sent, unless you type one.',
-  leave: {title: 'Leave without sending?', text: 'What you typed will be lost.', yes: 'Leave', no: 'Keep typing'},
   clear: {
     button: 'Clear this conversation',
     title: 'Clear this conversation?',

@@ -6,7 +6,7 @@ import {BodyText} from '../../kit/Typography';
 import {useLargeText} from '../../kit/useLargeText';
 import {TONE} from '../../look/Palette';
 import {hasAny, useSessions} from '../../state/History';
-import {useVerdict} from '../Result/useVerdict';
+import {useVerdict} from '../shared/useVerdict';
 import {WORDING} from './Wording';
 
 function Tile({check, children, ...rest}) {

@@ -7,7 +7,6 @@ import {Note} from '../../kit/Note';
 import {Page} from '../../kit/Page';
 import {PillButton} from '../../kit/PillButton';
 import {Row} from '../../kit/Row';
-import {TapShield} from '../../kit/TapGuard';
 import {BodyText} from '../../kit/Typography';
 import {SPACE} from '../../look/Spacing';
 import {useCalibration} from '../../state/Calibration';
@@ -20,6 +19,7 @@ import {StorageNotice} from '../shared/StorageNotice';
 import {isPaid, useGate} from '../shared/useGate';
 import {CheckTile} from './CheckTile';
 import {HomeHeader} from './HomeHeader';
+import {LastScan} from './LastScan';
 import {WORDING} from './Wording';
 
 const QUICK_TYPES = CHECKS.filter((check) => check.inQuickCheck).map((check) => check.type);
@@ -40,7 +40,7 @@ export function HomeScreen({navigation}) {
   const menu = [
     ['trends', 'chart-line', goTo('trends')],
     ['scan', 'camera-outline', () => open(isPaid, 'scan', {profile})],
-    ['coach', 'message-text-outline', () => open(isPaid, 'coach', {profile})],
+    ['coach', 'message-text-outline', () => open((access) => access.hasThreads, 'coach', {profile})],
     ['settings', 'cog-outline', goTo('settings')],
   ].map(([name, icon, onPress]) => ({testID: `home-open-${name}`, label: WORDING[name], icon, onPress}));
 
@@ -64,6 +64,7 @@ export function HomeScreen({navigation}) {
             <PillButton kind="outlined" label={WORDING.recalibrate} onPress={goTo('recalibrate')} />
           </Note>
         )}
+        <LastScan profileId={profile.id} />
         <Row wrap style={styles.tiles}>
           {bestSuitedFirst(CHECKS, traits, profile.concerns).map((check) => (
             <CheckTile key={check.type} check={check} profileId={profile.id} onOpen={start} />
@@ -73,7 +74,6 @@ export function HomeScreen({navigation}) {
         <CarePanel traits={traits} onLookAway={goTo('lookAway')} />
       </Page>
       <MenuBand items={menu} />
-      {focused && <TapShield />}
     </SafeFrame>
   );
 }

@@ -1,10 +1,11 @@
+import {useState} from 'react';
 import {DestructiveButton} from '../../kit/DestructiveButton';
 import {Note} from '../../kit/Note';
 import {Page} from '../../kit/Page';
 import {PillButton} from '../../kit/PillButton';
 import {deleteProfile} from '../../state/Erasure';
-import {addProfile, anyProfileLeft, editProfile} from '../../state/People';
-import {useAccess} from '../../state/Subscription';
+import {addProfile, editProfile} from '../../state/People';
+import {currentAccess} from '../../state/Subscription';
 import {ScreenFrame} from '../shared/ScreenFrame';
 import {useLeaveGuard} from '../shared/useLeaveGuard';
 import {ChosenFields, TypedFields, usePersonForm} from './PersonForm';
@@ -13,16 +14,22 @@ import {WORDING} from './Wording';
 /** Edits `params.profile`, or with none adds a profile. */
 export function PersonScreen({navigation, route}) {
   const profile = route.params?.profile;
-  const access = useAccess();
+  // As it was on opening, so that a lapse does not take the form away with what was typed.
+  const [access] = useState(currentAccess);
   const form = usePersonForm(profile);
   const leaveQuestion = useLeaveGuard(form.edited, WORDING.leave);
   const full = !profile && !access.roomForProfile;
-  const editable = profile ? access.canUse(profile.id) : access.paid && !full;
+  const mayEdit = ({canUse, paid}) => (profile ? canUse(profile.id) : paid && !full);
+  const editable = mayEdit(access);
 
   function save() {
     const fields = form.submit();
     // The screen is still there to be tapped while it slides away.
     if (!fields || !navigation.isFocused()) {
+      return;
+    }
+    if (!mayEdit(currentAccess())) {
+      navigation.navigate('paywall');
       return;
     }
     if (profile) {
@@ -31,13 +38,6 @@ export function PersonScreen({navigation, route}) {
       addProfile(fields);
     }
     navigation.popTo('profiles');
-  }
-
-  async function remove() {
-    await deleteProfile(profile.id);
-    if (anyProfileLeft()) {
-      navigation.popTo('profiles');
-    }
   }
 
   return (
@@ -52,7 +52,11 @@ export function PersonScreen({navigation, route}) {
           <Note text={full ? WORDING.full : WORDING.readOnly} />
         )}
         {profile && (
-          <DestructiveButton testID="person-delete" wording={WORDING.remove(profile.name)} onConfirm={remove} />
+          <DestructiveButton
+            testID="person-delete"
+            wording={WORDING.remove(profile.name)}
+            onConfirm={() => deleteProfile(profile.id)}
+          />
         )}
       </Page>
       {leaveQuestion}

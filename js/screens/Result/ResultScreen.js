@@ -11,8 +11,8 @@ import {useProfile} from '../../state/People';
 import {DisclaimerText} from '../shared/DisclaimerText';
 import {Explanation, VerdictNote} from '../shared/Findings';
 import {ScreenFrame} from '../shared/ScreenFrame';
+import {useVerdict} from '../shared/useVerdict';
 import {WORDING as SHARED} from '../shared/Wording';
-import {useVerdict} from './useVerdict';
 import {WORDING} from './Wording';
 
 function SessionFindings({session, brief}) {

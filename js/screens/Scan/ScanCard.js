@@ -63,7 +63,7 @@ export function ScanCard({scan: asOpened, onClose}) {
     </Row>
   );
   return (
-    <Page footer={footer}>
+    <Page footer={!pending && footer}>
       <Heading>{scanKind.summarize(scan.result)}</Heading>
       <StoredPhoto path={scan.result.thumbnailPath} />
       {pending ? <Note testID="scan-pending" role="status" text={WORDING.pending} /> : outcome}

@@ -27,7 +27,7 @@ export const WORDING = {
   whatLeaves:
     'This one cropped photo, which eye it is, your plan and a random install number go to the Eye Test relay, which passes the photo and the eye to an AI model. No name, location or result is sent.',
 
-  pending: 'Waiting for the AI’s answer…',
+  pending: 'Waiting for the AI’s answer. If you leave, it will show on Home.',
   failures: {
     daily_limit: 'You have used today’s 10 scans. Try again tomorrow.',
     model_refused: 'The AI could not judge this photo. Try a sharper one that shows one open eye.',

@@ -69,7 +69,6 @@ export function TrendsScreen({navigation}) {
         header={header}
         data={sessions}
         renderItem={renderRow}
-        initialNumToRender={1}
         onEndReached={() => setRowsWanted(sessions.length + ROWS_AHEAD)}
       />
     </ScreenFrame>

@@ -7,7 +7,6 @@ export const WORDING = {
   chart: (title, count) =>
     `Chart of ${title} over ${count} ${count === 1 ? 'test' : 'tests'}. The history below lists each.`,
   history: 'History',
-  quick: 'quick',
   report: 'PDF report',
   remove: (title, when) => `Delete ${title} of ${when}`,
 };

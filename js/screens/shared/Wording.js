@@ -6,6 +6,8 @@ export const WORDING = {
   retry: 'Try again',
   dismiss: 'OK',
   quick: 'Quick check',
+  waiting: 'Waiting for the answer',
+  turnUpright: 'Turn the phone upright.',
   range: 'Period',
   ranges: [
     ['30', '30 days'],

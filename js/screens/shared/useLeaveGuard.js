@@ -9,9 +9,11 @@ export function useLeaveGuard(guarded, wording) {
   usePreventRemove(guarded, ({data: {action}}) =>
     action.type === 'GO_BACK' || action.type === 'POP' ? setBlocked(action) : navigation.dispatch(action),
   );
-  return (
-    blocked && (
-      <Question wording={wording} danger onYes={() => navigation.dispatch(blocked)} onNo={() => setBlocked(null)} />
-    )
-  );
+
+  function leave() {
+    setBlocked(null);
+    navigation.dispatch(blocked);
+  }
+
+  return blocked && <Question wording={wording} danger onYes={leave} onNo={() => setBlocked(null)} />;
 }

@@ -16,6 +16,7 @@ export const PART = {
   billing: 'billing',
   details: (profileId) => `${profileFolder(profileId)}details`,
   thread: (profileId) => `${profileFolder(profileId)}thread`,
+  question: (profileId) => `${profileFolder(profileId)}question`,
   scanDraft: (profileId) => `${profileFolder(profileId)}draft`,
   results: ({profileId, type, takenAt}) => resultsFolder(profileId, type) + monthOf(takenAt),
 };
@@ -42,6 +43,7 @@ const SHAPES = {
   details: ({name, concerns, createdAt}) =>
     isText(name) && name !== '' && isListOf(concerns, isText) && isText(createdAt),
   thread: (messages) => isListOf(messages, ({id, role, text}) => [id, role, text].every(isText)),
+  question: isText,
   draft: isSession,
   results: (sessions) => isListOf(sessions, isSession),
 };

@@ -1,6 +1,9 @@
+import {sort} from 'd3-array';
 import {hasRightShape} from './PartLayout';
 
 const FORMAT_VERSION = 1;
+// SQLite before Android 12 takes at most 999 values in a statement.
+const KEYS_A_STATEMENT = 900;
 
 // A value that cannot be understood is never overwritten: its part moves on to the next slot, `key+1`, and so on.
 const slotName = (key, slot) => (slot === 0 ? key : `${key}+${slot}`);
@@ -51,4 +54,12 @@ export async function rewritePart(storage, key, change) {
     await storage.setItem(name, JSON.stringify({version: FORMAT_VERSION, data: changed}));
   }
   return {key, data: changed, problem};
+}
+
+export async function removeParts(storage, names) {
+  // Details go last, so a removal that is cut short leaves a profile with its name, to be deleted again.
+  const left = sort(names, (name) => name.includes('/details'));
+  while (left.length > 0) {
+    await storage.removeMany(left.splice(0, KEYS_A_STATEMENT));
+  }
 }

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {ownerOf, ownersOf, PART, profileFolder} from './PartLayout';
-import {partOfSlot, readParts, rewritePart} from './PartStorage';
+import {partOfSlot, readParts, removeParts, rewritePart} from './PartStorage';
 import {CLOSED_VAULT, foldersOf, shownParts, withKey, withReadings} from './VaultRules';
 
 const SLOW_SAVE_MS = 2000;
@@ -24,6 +24,8 @@ export function createVault(storage, otherTabs) {
     }
 
     const publish = (patch) => set((state) => ({...patch, parts: shownParts({...state, ...patch})}));
+
+    const remainingTrouble = () => (get().unsaved.length > 0 ? get().saveTrouble : null);
 
     async function readAgain() {
       const keys = (await storage.getAllKeys()).map(partOfSlot);
@@ -73,7 +75,7 @@ export function createVault(storage, otherTabs) {
           await write(job).catch(() => failed.push(job));
         }
       }
-      return failed.length > 0 ? 'failed' : null;
+      return failed.length > 0 ? 'failed' : remainingTrouble();
     }
 
     const save = () =>
@@ -111,9 +113,9 @@ export function createVault(storage, otherTabs) {
       remove: (profileId) =>
         inTurn(async () => {
           const isDoomed = (key) => !profileId || key.startsWith(profileFolder(profileId));
-          await storage.removeMany((await storage.getAllKeys()).filter(isDoomed));
-          const unsaved = get().unsaved.filter((job) => !isDoomed(job.key));
-          set({unsaved, saveTrouble: unsaved.length > 0 ? get().saveTrouble : null});
+          await removeParts(storage, (await storage.getAllKeys()).filter(isDoomed));
+          set({unsaved: get().unsaved.filter((job) => !isDoomed(job.key))});
+          set({saveTrouble: remainingTrouble()});
           await readAgain();
           otherTabs.announceChange();
         }),
