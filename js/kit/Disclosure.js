@@ -8,7 +8,7 @@ import {PillButton} from './PillButton';
 export function Disclosure({label, testID, children}) {
   const [open, setOpen] = useState(false);
   const scroller = use(PageScroller);
-  const scrollHere = ({nativeEvent}) => scroller.current.scrollTo({y: nativeEvent.layout.y - SPACE.s});
+  const scrollHere = ({nativeEvent}) => scroller.current.scrollTo({y: nativeEvent.layout.y - SPACE.s, animated: false});
   return (
     <>
       {open && <View style={styles.anchor} onLayout={scrollHere} />}

@@ -44,13 +44,16 @@ function useOrphanSweep(container) {
 
 export function ScreenStack() {
   const container = useNavigationContainerRef();
-  const [awayFromHome, setAwayFromHome] = useState(false);
-  useSystemBack(awayFromHome && container.goBack);
+  const [depth, setDepth] = useState(0);
+  useSystemBack(depth > 0 && container.goBack);
   useOrphanSweep(container);
 
   function onMove({index}) {
-    setAwayFromHome(index > 0);
-    raiseShield();
+    // A new page shields itself; one that is uncovered cannot.
+    if (index < depth) {
+      raiseShield();
+    }
+    setDepth(index);
   }
 
   return (
