@@ -1,7 +1,5 @@
-import {groups} from 'd3-array';
+import {descending, groups} from 'd3-array';
 import {monthOf, resultsFolder} from './vault/PartLayout';
-
-const descending = (a, b) => Number(a < b) - Number(a > b);
 
 const monthOfKey = (key) => key.slice(key.lastIndexOf('/') + 1);
 

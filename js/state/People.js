@@ -1,3 +1,4 @@
+import {ascending} from 'd3-array';
 import uuid from 'react-native-uuid';
 import {useShallow} from 'zustand/react/shallow';
 import {appState, useAppStore} from './AppStore';
@@ -20,7 +21,7 @@ const standIns = {};
 export function profilesOf({folders, parts}) {
   return ownersOf(Object.keys(folders))
     .map((id) => parts[PART.details(id)] ?? (standIns[id] ??= {...UNREADABLE, id}))
-    .sort((a, b) => Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt));
+    .sort((a, b) => ascending(a.createdAt, b.createdAt));
 }
 
 export const useProfiles = () => useAppStore(useShallow(profilesOf));

@@ -10,7 +10,7 @@ import {currentEntitlement} from './Subscription';
 export const INTERRUPTED = 'interrupted';
 
 export const aiClient = createAiClient(() => {
-  const {isPro = false, plan = 'none', expiresAt = null} = currentEntitlement() ?? {};
+  const {isPro, plan, expiresAt} = currentEntitlement();
   return {installId: installId(), entitlement: {isPro, plan, expiresAt}};
 });
 

@@ -1,4 +1,4 @@
-import {createLocalBilling} from '../services/LocalBilling';
+import {createLocalBilling, NO_PLAN} from '../services/LocalBilling';
 import {accessFor} from './AccessRules';
 import {appState, useAppStore} from './AppStore';
 import {profilesOf, useProfiles} from './People';
@@ -14,7 +14,7 @@ const entitlementOf = (state) => state.parts[PART.entitlement];
 
 export const useEntitlement = () => useAppStore(entitlementOf);
 
-export const currentEntitlement = () => entitlementOf(appState());
+export const currentEntitlement = () => entitlementOf(appState()) ?? NO_PLAN;
 
 export const useAccess = () => accessFor(useEntitlement(), useProfiles(), Date.now());
 
@@ -22,7 +22,7 @@ export const useAccess = () => accessFor(useEntitlement(), useProfiles(), Date.n
 export const currentAccess = () => accessFor(currentEntitlement(), profilesOf(appState()), Date.now());
 
 function remember(entitlement) {
-  const known = currentEntitlement() ?? {isPro: false, plan: 'none', expiresAt: null};
+  const known = currentEntitlement();
   if (Object.keys(entitlement).some((field) => entitlement[field] !== known[field])) {
     const checked = {...entitlement, checkedAt: new Date().toISOString()};
     appState().change(PART.entitlement, () => checked);

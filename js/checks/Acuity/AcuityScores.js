@@ -4,7 +4,7 @@ import {Row} from '../../kit/Row';
 import {ScoreFigure} from '../../kit/ScoreFigure';
 import {BodyText} from '../../kit/Typography';
 import {conditionsText} from '../Conditions';
-import {EYE_NAME, EYES} from '../EyeNames';
+import {entryFor, EYE_NAME, EYES} from '../EyeNames';
 import {DENOMINATORS} from './AcuityRules';
 import {measureEye} from './AdviceRules';
 import {ScalePicture} from './ScalePicture';
@@ -18,7 +18,7 @@ export function AcuityScores({result}) {
     <>
       <Row wrap>
         {EYES.map((eye) => {
-          const score = measured.find((entry) => entry.eye === eye);
+          const score = entryFor(eye, measured);
           return (
             <ScoreFigure
               key={eye}

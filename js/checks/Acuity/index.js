@@ -1,5 +1,5 @@
 import {conditionsText} from '../Conditions';
-import {EYE_NAME, EYES} from '../EyeNames';
+import {entryFor, EYE_NAME, EYES} from '../EyeNames';
 import {isCount, isEyeList, isListOf} from '../ShapeRules';
 import {DENOMINATORS, LETTERS_PER_LINE, logMarOf, NOT_REACHED, NOT_TESTABLE, scoreEye, wasRead} from './AcuityRules';
 import {AcuityRun} from './AcuityRun';
@@ -20,7 +20,7 @@ function trendPoint(entry) {
 }
 
 function eyeRows({eyes}, eye) {
-  const entry = eyes.find((tested) => tested.eye === eye);
+  const entry = entryFor(eye, eyes);
   if (!entry) {
     return [[EYE_NAME[eye], WORDING.notTested]];
   }
@@ -64,7 +64,7 @@ export const acuityCheck = {
     series: EYES.map((eye) => ({
       label: EYE_NAME[eye],
       pointOf({eyes}) {
-        const entry = eyes.find((tested) => tested.eye === eye);
+        const entry = entryFor(eye, eyes);
         return entry && trendPoint(entry);
       },
     })),

@@ -1,5 +1,5 @@
 import {FigureRow} from '../../kit/PathFigure';
-import {EYE_NAME, EYES, OTHER_EYE_ADVICE} from '../EyeNames';
+import {entryFor, EYE_NAME, EYES, OTHER_EYE_ADVICE} from '../EyeNames';
 import {isCount, isEyeList, isListOf} from '../ShapeRules';
 import {bandOfMarks, LAST_CELL} from './AmslerRules';
 import {AmslerRun} from './AmslerRun';
@@ -7,7 +7,7 @@ import {gridFigure} from './GridFigure';
 import {WORDING} from './Wording';
 
 function eyeText(eyes, eye) {
-  const entry = eyes.find((tested) => tested.eye === eye);
+  const entry = entryFor(eye, eyes);
   return `${EYE_NAME[eye]}: ${entry ? WORDING.marks(entry.markedCells.length) : WORDING.notTested}`;
 }
 
